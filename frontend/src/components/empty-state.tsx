@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '@/src/theme/tokens';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
+import { Text } from './text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <IconDisc icon={icon} tone={tone} size={64} />
+      <View role={tone === 'red' ? 'alert' : undefined} style={styles.words}>
+        <Text variant="heading" style={styles.centred}>
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="neutral" style={styles.centred}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
+  words: { gap: spacing.xs, maxWidth: 380 },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/src/theme/tokens';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface FieldProps {
+  label?: string;
+  error?: string;
+  hint?: string;
+  children?: ReactNode;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({ label, error, hint, children }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      {label ? (
+        <Text variant="label" tone="neutral">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <View accessible role="alert" aria-live="assertive" style={styles.error}>
+          <Icon name="alert-circle" size={18} color={colors.red} />
+          <Text variant="caption" tone="red" style={styles.message}>
+            {error}
+          </Text>
+        </View>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: spacing.xs },
+  message: { flex: 1, fontSize: 14 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, type Tone } from '@/src/theme/tokens';
+import { Card } from './card';
+import { Text } from './text';
+
+interface FigureTileProps {
+  label: string;
+  value: ReactNode;
+  caption?: string;
+  tone?: Tone;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function FigureTile({
+  label,
+  value,
+  caption,
+  tone = 'green',
+  onPress,
+  testID,
+}: FigureTileProps): ReactElement {
+  return (
+    <Card tone={tone} onPress={onPress} style={styles.tile} testID={testID}>
+      <View style={styles.head}>
+        <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />
+        <Text variant="overline" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <Text variant="figure" tone={tone === 'neutral' ? undefined : tone}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {caption ? <Text variant="caption">{caption}</Text> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 2 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing, tones } from '@/src/theme/tokens';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Inline } from './inline';
+import { StatusPill, type Pill } from './status-pill';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface HeroCardProps {
+  title: string;
+  pill?: Pill;
+  aside?: ReactNode;
+  subtitle?: string;
+  link?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {pill || aside ? (
+        <Inline spread>
+          {pill && <StatusPill {...pill} />}
+          {typeof aside === 'string' ? <Text variant="caption">{aside}</Text> : aside}
+        </Inline>
+      ) : null}
+      <Text variant="heading">{title}</Text>
+      {subtitle || link ? (
+        <View style={styles.foot}>
+          <Text variant="caption" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+          {link && (
+            <Touchable onPress={() => link.onPress()} style={styles.link}>
+              <Text variant="label" tone="green">
+                {link.label}
+              </Text>
+              <Icon name="chevron-forward" size={16} color={colors.green} />
+            </Touchable>
+          )}
+        </View>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: tones.green.edge },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // The target keeps its full height and lends the spare to the card's padding.
+  link: {
+    minHeight: sizes.target,
+    marginVertical: -spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+});

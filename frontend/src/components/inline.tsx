@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '@/src/theme/tokens';
+
+interface InlineProps {
+  children: ReactNode;
+  spread?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row that wraps when its children no longer fit. */
+export function Inline({ children, spread, style }: InlineProps): ReactElement {
+  return <View style={[styles.inline, spread && styles.spread, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/src/theme/tokens';
+import { EmptyState, type EmptyStateProps } from './empty-state';
+import { ErrorState } from './error-state';
+import { Loading } from './loading';
+import { Notice } from './notice';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Rows of one type are recycled into each other. */
+  itemType?: (item: Item) => string;
+  extraData?: unknown;
+  listHeader?: ReactNode;
+  listFooter?: ReactNode;
+  gap?: number;
+  loading?: boolean;
+  error?: string;
+  onRetry?: () => void;
+  empty?: EmptyStateProps;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+  loadingMore?: boolean;
+}
+
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, keyOf, renderItem, itemType, extraData, listHeader, listFooter, gap = spacing.sm } = props;
+  const { onRefresh, onEndReached } = props;
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+
+  return (
+    <View style={styles.bleed}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={itemType}
+        extraData={extraData}
+        renderItem={({ item, index }) => (
+          <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <ListStatus {...props} />
+            {listFooter}
+          </View>
+        }
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={colors.green}
+              colors={[colors.green]}
+              progressBackgroundColor={colors.raised}
+            />
+          )
+        }
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        // Anchoring would hide rows that a filter or a sync adds at the top.
+        maintainVisibleContentPosition={unanchored}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.gutter}
+      />
+    </View>
+  );
+}
+
+const unanchored = { disabled: true };
+
+/** What follows the rows: why there are none, or why there are no more yet. */
+function ListStatus<Item>({
+  items,
+  loading,
+  loadingMore,
+  error,
+  onRetry,
+  empty,
+}: ListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  if (items.length > 0) {
+    if (error)
+      return (
+        <Notice
+          tone="warning"
+          message={error}
+          actions={onRetry && [{ label: t('retry'), onPress: onRetry }]}
+        />
+      );
+    return loadingMore ? <Loading /> : null;
+  }
+  if (error) return <ErrorState message={error} onRetry={onRetry} />;
+  if (loading) return <Loading />;
+  return empty && <EmptyState {...empty} />;
+}
+
+const styles = StyleSheet.create({
+  // The list reaches into the gutter, so that its scroll bar sits at the edge and not over the rows.
+  bleed: { flex: 1, marginHorizontal: -spacing.lg },
+  gutter: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/src/hooks/go-back';
+import { sizes, spacing } from '@/src/theme/tokens';
+import { IconButton } from './icon-button';
+import { useInDetailPane } from './split-view';
+import { Text } from './text';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  action?: ReactNode;
+  /** Without a back button the title is set large, as on a tab. */
+  back?: boolean;
+  onBack?: () => void;
+}
+
+/** The header never scrolls away, so its text grows less than the content's does. */
+const maxFontScale = 1.4;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  action,
+  back = true,
+  onBack = goBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const inPane = useInDetailPane();
+  return (
+    <View style={styles.header}>
+      {back && !inPane && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
+      <View style={styles.words}>
+        {title ? (
+          <Text
+            variant={back ? 'heading' : 'title'}
+            role="heading"
+            aria-level={inPane ? 2 : 1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+});

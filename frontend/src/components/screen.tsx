@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/src/hooks/use-page-title';
+import { colors, sizes, spacing } from '@/src/theme/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useInDetailPane } from './split-view';
+import { ToastSlot } from './toast';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Takes the place of the title bar. */
+  header?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  pinned?: ReactNode;
+  footer?: ReactNode;
+  /** Turned off, the content fills the screen and does its own scrolling. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+  testID?: string;
+}
+
+/** The frame of every screen. The shell around it keeps the bottom and the sides clear of the device's edges. */
+export function Screen({
+  header,
+  pinned,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+  testID,
+  ...bar
+}: ScreenProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  usePageTitle(useInDetailPane() ? undefined : bar.title);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]} testID={testID}>
+      <View style={[styles.column, styles.top]}>
+        {header === undefined ? <ScreenHeader {...bar} /> : header}
+        {pinned}
+      </View>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, styles.column, styles.stack]}>{children}</View>
+      )}
+      <View style={styles.centred}>
+        <ToastSlot />
+      </View>
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const centred = { width: '100%', maxWidth: sizes.content, alignSelf: 'center' } as const;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centred,
+  column: { ...centred, paddingHorizontal: spacing.lg },
+  top: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  stack: { gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: 2, paddingBottom: spacing.xl },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.bar },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

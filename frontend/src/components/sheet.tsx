@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '@/src/theme/tokens';
+import { IconButton } from './icon-button';
+import { SheetPanel } from './sheet-panel';
+import { Text } from './text';
+import { ToastSlot } from './toast';
+
+export interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Turned off, the sheet is tall and its content does its own scrolling. */
+  scroll?: boolean;
+  tall?: boolean;
+}
+
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.open ? <OpenSheet {...props} /> : null;
+}
+
+/** The Modal traps focus, hides the screen from screen readers, and turns Escape and Android's back into `onClose`. */
+function OpenSheet({
+  onClose,
+  title,
+  children,
+  footer,
+  scroll = true,
+  tall = !scroll,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + spacing.xxl }]}>
+        <SheetPanel tall={tall} onClose={onClose}>
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton plain icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, styles.scrolled]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          <ToastSlot />
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <View style={{ height: bottom }} />
+        </SheetPanel>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  title: { flex: 1 },
+  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  scrolled: { paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

@@ -1,0 +1,41 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '@/src/hooks/use-is-wide';
+import { colors, sizes } from '@/src/theme/tokens';
+import { EmptyState } from './empty-state';
+
+const InDetailPane = createContext(false);
+
+export function useInDetailPane(): boolean {
+  return use(InDetailPane);
+}
+
+interface SplitViewProps {
+  list: ReactNode;
+  detail: ReactNode;
+  /** Shown in the right-hand pane while nothing is selected. */
+  placeholder: string;
+}
+
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
+  const wide = useIsWide();
+  return (
+    <View style={styles.split}>
+      <View style={wide ? styles.listPane : styles.fill}>{list}</View>
+      {wide && (
+        <View style={[styles.fill, !detail && styles.vacant]}>
+          <InDetailPane value>
+            {detail || <EmptyState icon="reader-outline" title={placeholder} />}
+          </InDetailPane>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listPane: { width: sizes.listPane, borderRightWidth: 1, borderRightColor: colors.divider },
+  vacant: { justifyContent: 'center' },
+});
