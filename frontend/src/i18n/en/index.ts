@@ -2,6 +2,7 @@ import { assets } from './assets';
 import { attachments } from './attachments';
 import { common } from './common';
 import { completion } from './completion';
+import { device } from './device';
 import { directHistory } from './directHistory';
 import { histories } from './histories';
 import { home } from './home';
@@ -24,6 +25,7 @@ export const en = {
   attachments,
   common,
   completion,
+  device,
   directHistory,
   histories,
   home,

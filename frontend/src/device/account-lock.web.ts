@@ -1,0 +1,33 @@
+import type { AccountLock, LockAccount, LockOptions } from './account-lock';
+
+/** Long enough for a page that is being reloaded to let go. */
+const HANDOVER_MS = 1000;
+
+function holdWebLock(name: string, { takeOver, onLost }: LockOptions): Promise<AccountLock | undefined> {
+  // Asks the browser not to evict unsent work when the disk runs low. It may decline.
+  void navigator.storage.persist();
+
+  return new Promise((resolve) => {
+    let held = false;
+    navigator.locks
+      .request(name, takeOver ? { steal: true } : { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+        held = true;
+        return new Promise<void>((release) => resolve({ release }));
+      })
+      .catch(() => (held ? onLost() : resolve(undefined)));
+  });
+}
+
+/** Pages served over plain HTTP have no Web Locks. There the newest tab wins and tells the others. */
+function claimByBroadcast(name: string, { onLost }: LockOptions): AccountLock {
+  const channel = new BroadcastChannel(name);
+  channel.onmessage = () => {
+    channel.close();
+    onLost();
+  };
+  channel.postMessage('claimed');
+  return { release: () => channel.close() };
+}
+
+export const lockAccount: LockAccount = async (account, options) =>
+  (isSecureContext ? holdWebLock : claimByBroadcast)(`millwright/${account}`, options);

@@ -1,0 +1,2 @@
+/** Phones have their barcode reader built in. */
+export async function preloadBarcodeReader(): Promise<void> {}

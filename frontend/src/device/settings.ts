@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export type OpenSettings = (() => Promise<void>) | undefined;
+
+export const openSettings: OpenSettings = () => Linking.openSettings();

@@ -1,0 +1,27 @@
+import { storage } from './storage';
+
+export interface PinCredential {
+  method: 'pin';
+  salt: number[];
+  iterations: number;
+  hash: number[];
+  wrongTries: number;
+}
+
+/** How one account signs on this device. It never leaves the device. */
+export type SigningCredential = { method: 'device' } | { method: 'passkey'; id: number[] } | PinCredential;
+
+const keyOf = (account: string): string => `device/signing/v1/${account}`;
+
+export async function loadCredential(account: string): Promise<SigningCredential | undefined> {
+  const stored = await storage.get(keyOf(account));
+  return stored === undefined ? undefined : (JSON.parse(stored) as SigningCredential);
+}
+
+export function saveCredential(account: string, credential: SigningCredential): Promise<void> {
+  return storage.set(keyOf(account), JSON.stringify(credential));
+}
+
+export function forgetCredential(account: string): Promise<void> {
+  return storage.remove([keyOf(account)]);
+}
