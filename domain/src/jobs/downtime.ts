@@ -1,0 +1,36 @@
+import type { Context } from '../changes/context';
+import { findWork, type Work } from '../histories/work';
+import { compareText } from '../values/instant';
+import type { DowntimeEntries } from './records';
+
+/** Downtime on the other histories of the same work. A supplement adds only what goes beyond it. */
+export function downtimeCountedBeside(context: Context, work: Work): number {
+  const root = findWork(context, work.rootId).history;
+  const supplements = context.records
+    .list('workHistory', 'group', work.rootId)
+    .filter(({ id }) => id !== work.id);
+  return supplements.reduce(
+    (total, { downtimeMinutes }) => total + downtimeMinutes,
+    root?.status === 'approved' ? root.downtimeMinutes : 0,
+  );
+}
+
+/** Downtime belongs to the job: each person's figure is kept for the approver, and the latest stands. */
+export function enterDowntime(context: Context, work: Work, minutes: number): void {
+  const { records, user, at } = context;
+  const { job, history } = work;
+  const others = ((job ?? history)?.downtimeEntries ?? []).filter(({ userId }) => userId !== user.id);
+  const downtimeEntries: DowntimeEntries = [...others, { userId: user.id, minutes, at }].sort((a, b) =>
+    compareText(a.at, b.at),
+  );
+  const standing = downtimeEntries.at(-1)?.minutes ?? minutes;
+
+  if (job) records.put('workOrder', { ...job, downtimeMinutes: standing, downtimeEntries });
+  if (!history) return;
+  const counted = history.supplements ? downtimeCountedBeside(context, work) : 0;
+  records.put('workHistory', {
+    ...history,
+    downtimeMinutes: Math.max(0, standing - counted),
+    downtimeEntries,
+  });
+}

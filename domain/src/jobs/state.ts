@@ -1,0 +1,12 @@
+import type { Instant } from '../values/instant';
+import type { Task, WorkOrder } from './records';
+
+/** Still to be done, which includes a job that was sent back. */
+export const isOutstanding = ({ status }: Pick<WorkOrder, 'status'>): boolean =>
+  status === 'open' || status === 'in_progress';
+
+export const isOverdue = (job: Pick<WorkOrder, 'status' | 'dueAt'>, now: Instant): boolean =>
+  isOutstanding(job) && job.dueAt < now;
+
+export const missingTasks = <T extends Pick<Task, 'mandatory' | 'done'>>(tasks: readonly T[]): T[] =>
+  tasks.filter(({ mandatory, done }) => mandatory && !done);
