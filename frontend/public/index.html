@@ -29,7 +29,7 @@
         scrollbar-width: thin;
         scrollbar-color: #ffffff38 transparent;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #fff;
         outline-offset: -2px;
       }

@@ -21,7 +21,7 @@ export function InputBox({
 }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[inputStyles.box, focused && styles.focused, invalid && inputStyles.invalid]}>
+    <View style={[inputStyles.box, focused && styles.focused, invalid && !focused && inputStyles.invalid]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <TextInput
         aria-invalid={invalid}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { colors, spacing } from '@/src/theme/tokens';
 import { IconButton } from './icon-button';
 import { SheetPanel } from './sheet-panel';
 import { Text } from './text';
-import { ToastSlot } from './toast';
+import { hideToast, ToastSlot } from './toast';
 
 export interface SheetProps {
   open: boolean;
@@ -34,6 +34,8 @@ function OpenSheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  // An Undo left over from the screen would seem to belong to the sheet.
+  useEffect(hideToast, []);
   return (
     <Modal
       transparent

@@ -33,6 +33,8 @@ export function SlidingPanel({ tall, onClose, children }: SlidingPanelProps): Re
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        // Attached, its container clips, and a browser scrolls it to reach a control focused during the slide.
+        detached
         animationConfigs={slide}
         enablePanDownToClose
         enableContentPanningGesture={false}
