@@ -1,8 +1,14 @@
+import type { Signature } from '@millwright/domain';
+
+export type SigningMethod = Signature['method'];
+
 /** How an account can sign here now, or why it cannot. */
-export type SigningStatus = 'device' | 'passkey' | 'pin' | 'notSetUp' | 'noLock' | 'insecure';
+export type SigningStatus = SigningMethod | 'notSetUp' | 'noLock' | 'insecure';
 
 export type PromptFailure = 'cancelled' | 'notRecognised' | 'lockout' | 'timeout' | 'noLock' | 'unavailable';
 export type PromptOutcome = 'verified' | PromptFailure;
+
+export type SigningFailure = PromptFailure | 'insecure';
 
 export interface Prompt {
   account: string;

@@ -1,1 +1,31 @@
-export const attachments = {} as const;
+export const attachments = {
+  takePhoto: 'Take photo',
+  choosePhotos: 'Choose photos',
+  addDocument: 'Add document',
+  camera: 'Camera',
+  shutter: 'Take this photo',
+  withoutCamera: 'You can still choose photos from the gallery.',
+  adding: 'Adding…',
+  full: 'That is the most allowed. Remove one to add another.',
+  refused: {
+    tooLarge: '{{name}} is over {{maxMegabytes}} MB, so it was not added.',
+    empty: '{{name}} is empty, so it was not added.',
+    notAPhoto: '{{name}} could not be read as a photo. Try a JPEG or PNG.',
+    tooMany: '{{name}} was not added, because there is no room for more.',
+    storageFull:
+      '{{name}} was not added, because this device’s storage is full. Free some space and try again.',
+    unreadable: '{{name}} could not be copied. Choose it again.',
+  },
+  photo: 'Photo {{number}}',
+  photoOf: 'Photo {{number}} of {{total}}',
+  notLoaded: '{{label}}, not loaded',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  remove: 'Remove {{name}}',
+  opening: 'Opening…',
+  downloadFailed: 'This is not on the device and could not be downloaded. Try again when you have a signal.',
+  kilobytes: '{{size}} kB',
+  megabytes: '{{size}} MB',
+} as const;

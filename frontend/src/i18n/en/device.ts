@@ -3,6 +3,8 @@ export const device = {
   choose: { date: 'Choose a date', datetime: 'Choose a date and time' },
   clearField: 'Clear {{field}}',
   openSettings: 'Open Settings',
+  storageFull: 'This device’s storage is full, so nothing was saved. Free some space and try again.',
+  unexpected: 'Something went wrong on this device. Try again.',
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   camera: {

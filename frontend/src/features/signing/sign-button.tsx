@@ -1,0 +1,66 @@
+import type { Signature } from '@millwright/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/button';
+import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
+import { useSingleRun } from '@/src/device/use-single-run';
+import { spacing } from '@/src/theme/tokens';
+import { FailureNotice } from './failure-notice';
+import { useSignatory } from './use-signatory';
+import { useSigner } from './use-signer';
+
+interface SignButtonProps {
+  label: string;
+  /** What the prompt says is being signed. */
+  reason?: string;
+  /** Runs first, so that nobody signs a form that cannot be saved. */
+  validate?(): boolean | Promise<boolean>;
+  onSigned(signature: Signature): unknown;
+  caption?: string;
+  variant?: 'primary' | 'danger';
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function SignButton({
+  reason,
+  validate,
+  onSigned,
+  caption,
+  ...button
+}: SignButtonProps): ReactElement {
+  const { subtitle } = useSignatory();
+  const { sign, failure } = useSigner();
+  const { run, busy, error } = useSingleRun();
+
+  async function signAndCommit(): Promise<void> {
+    if (validate && !(await validate())) return;
+    const signature = await sign(reason ?? button.label);
+    if (signature) await onSigned(signature);
+  }
+
+  return (
+    <View style={styles.column}>
+      {failure ? <FailureNotice failure={failure} /> : null}
+      {error ? <Notice tone="error" message={error} /> : null}
+      <Button {...button} icon="finger-print" busy={busy} onPress={() => run(signAndCommit)} />
+      <View style={styles.captions}>
+        <Text variant="caption" style={styles.caption}>
+          {subtitle}
+        </Text>
+        {caption ? (
+          <Text variant="caption" style={styles.caption}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.sm },
+  captions: { alignItems: 'center' },
+  caption: { textAlign: 'center' },
+});

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/button';
+import { Card } from '@/src/components/card';
+import { Icon } from '@/src/components/icon';
+import { Text } from '@/src/components/text';
+import { colors, radii, spacing, tones } from '@/src/theme/tokens';
+import { SigningSetUp } from './signing-set-up';
+import { useSigningState } from './use-signing-state';
+
+/** Follows a sign-in. Someone who is already set up on this device passes straight through. */
+export function SigningOffer({ onDone }: { onDone(): void }): ReactElement | null {
+  const { t } = useTranslation('signing');
+  const { state } = useSigningState();
+
+  const passThrough = useEffectEvent(onDone);
+  const enrolled = state?.enrolled;
+  useEffect(() => {
+    if (enrolled) passThrough();
+  }, [enrolled]);
+
+  if (!state || enrolled) return null;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.disc}>
+        <Icon name={state.hasAuthenticator ? 'finger-print' : 'keypad'} size={36} color={colors.green} />
+      </View>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {t('setUp.title')}
+      </Text>
+      <SigningSetUp state={state} onSetUp={() => onDone()} />
+      <Button variant="text" label={t('setUp.notNow')} onPress={onDone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  disc: {
+    alignSelf: 'flex-start',
+    padding: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: tones.green.edge,
+    backgroundColor: tones.green.tint,
+  },
+});
