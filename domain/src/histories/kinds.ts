@@ -10,3 +10,10 @@ export const isRepair = ({ planned, supplements }: WorkHistory): boolean => !pla
 /** Nobody decides on work that they signed or, for a supplement, did. */
 export const isOwnHistory = (history: WorkHistory, userId: string): boolean =>
   history.completedBy === userId || history.signatures.some((signature) => signature.userId === userId);
+
+/** A direct or supplementary history that its author can edit and sign: sent back, or never signed. */
+export const awaitsAuthor = (history: WorkHistory, userId: string): boolean =>
+  history.completedBy === userId &&
+  linesParentOf(history) === history.id &&
+  (history.status === 'rejected' ||
+    (history.status === 'pending_approval' && history.signatures.length === 0));
