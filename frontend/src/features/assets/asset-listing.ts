@@ -1,0 +1,26 @@
+import { type Asset, assetLabel, compareText } from '@millwright/domain';
+import type { RowProps } from '@/src/components/row';
+import { assetPill } from './asset-status';
+
+export const assetSearchText = ({ code, name, location }: Asset): string => `${code} ${name} ${location}`;
+
+export function describeAsset(asset: Asset): RowProps {
+  const pill = assetPill(asset);
+  return {
+    title: assetLabel(asset),
+    subtitle: asset.location,
+    icon: 'cog',
+    tone: pill.tone,
+    pill: asset.status === 'active' ? undefined : pill,
+  };
+}
+
+/** Numbers are padded so that P-2 comes before P-10. */
+const sortKey = (code: string): string => code.toLowerCase().replace(/\d+/g, (run) => run.padStart(12, '0'));
+
+export function inCodeOrder<T extends { code: string }>(records: readonly T[]): T[] {
+  return records
+    .map((record) => ({ record, key: sortKey(record.code) }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ record }) => record);
+}
