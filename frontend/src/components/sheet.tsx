@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -31,11 +32,13 @@ function OpenSheet({
   footer,
   scroll = true,
   tall = !scroll,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   // An Undo left over from the screen would seem to belong to the sheet.
   useEffect(hideToast, []);
+  // A Modal would stay on top of whichever screen comes next.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

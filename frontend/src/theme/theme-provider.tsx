@@ -1,15 +1,17 @@
 import { DarkTheme, ThemeProvider as NavigatorThemeProvider, type Theme } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { MD3DarkTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { colors, radii } from './tokens';
 
+// Paper's Babel plugin cannot import its dark theme without the whole library, so this starts from the default.
 const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   roundness: radii.md,
   // The system's own typeface, in place of Material's Roboto.
-  fonts: { ...MD3DarkTheme.fonts, default: {} },
+  fonts: { ...DefaultTheme.fonts, default: {} },
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.green,
     onPrimary: colors.onAccent,
     background: colors.ground,

@@ -1,1 +1,61 @@
-export const shell = {} as const;
+export const shell = {
+  mainNavigation: 'Main',
+  collapseSidebar: 'Collapse the sidebar',
+  expandSidebar: 'Expand the sidebar',
+  modulesTitle: 'Modules',
+  roleAtSite: '{{role}} · {{site}}',
+  about: 'Millwright {{version}} · {{server}}',
+  goHome: 'Go to Home',
+  modules: {
+    home: { title: 'Home', short: 'Home', about: 'Your day at a glance' },
+    work: { title: 'My work orders', short: 'Work', about: 'Open jobs assigned to you' },
+    scan: { title: 'Scan', short: 'Scan', about: 'Find an asset, part or meter by its tag' },
+    approvals: { title: 'Approvals', short: 'Approvals', about: 'Review completed work' },
+    planning: { title: 'Planning', short: 'Planning', about: 'Assign jobs and answer requests' },
+    directHistory: { title: 'Direct history', short: 'Record', about: 'Record unplanned work' },
+    request: { title: 'Work request', short: 'Report', about: 'Report a fault' },
+    inspection: { title: 'Inspection', short: 'Inspect', about: 'Go through an asset’s checklist' },
+    meters: { title: 'Meter reading', short: 'Meters', about: 'Hours, cycles, distance' },
+    histories: { title: 'Histories', short: 'Histories', about: 'Search completed work' },
+    assets: { title: 'Assets', short: 'Assets', about: 'Find equipment and its warnings' },
+    requests: { title: 'My requests', short: 'Requests', about: 'What became of your reports' },
+    transactions: { title: 'Transactions', short: 'Stock', about: 'Issue and receipt spares' },
+    parts: { title: 'Part lookup', short: 'Parts', about: 'What is on hand, and where' },
+    sync: { title: 'Sync status', short: 'Sync status', about: 'Unsent changes and their errors' },
+    more: { title: 'More', short: 'More', about: 'Your account and every module' },
+  },
+  forbidden: {
+    title: 'Not available for your role',
+    message:
+      'You are signed in as {{role}}, which does not include {{module}}. If you need it, ask your administrator.',
+  },
+  notFound: {
+    title: 'There is no such screen',
+    message: 'The link may be mistyped or out of date.',
+  },
+  preparing: {
+    title: 'Fetching your work',
+    message: 'This needs the network once. After that, Millwright works without it.',
+  },
+  elsewhere: {
+    title: 'Open in another tab',
+    message: 'Millwright works in one tab at a time, so that nothing is sent twice.',
+    action: 'Use it here',
+  },
+  failed: {
+    title: 'Your saved work could not be opened',
+    message: 'Nothing has been deleted. {{cause}}',
+  },
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your drafts and unsent work are safe on this device.',
+    restart: 'Restart the app',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Drafts and unsent work stay on this device for {{name}}. Signing in again needs the network.',
+    unsent_one: '{{count}} change has not been sent. It goes when you next sign in on this device.',
+    unsent_other: '{{count}} changes have not been sent. They go when you next sign in on this device.',
+  },
+} as const;

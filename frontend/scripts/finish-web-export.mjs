@@ -1,10 +1,18 @@
-// Adds a service worker to a web export, so that the app opens with no network.
-// Usage: node write-service-worker.mjs FOLDER
+// Run after `expo export -p web`: trims the first load, and adds the service worker that opens the app offline.
+// Usage: node finish-web-export.mjs FOLDER
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
 const [folder] = process.argv.slice(2);
 if (!folder) throw new Error('Name the folder that holds the web export.');
+
+// Expo loads all code that two lazy screens share before the first screen, which needs none of it.
+// src/features/shell/shared-chunk.web.ts finds it by this tag and loads it with the first lazy screen.
+const page = join(folder, 'index.html');
+const sharedChunk = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/;
+const html = await readFile(page, 'utf8');
+await writeFile(page, html.replace(sharedChunk, '<template id="shared-chunk" data-src="$1"></template>'));
 
 const { warnings } = await generateSW({
   swDest: join(folder, 'service-worker.js'),
