@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme/tokens';
@@ -25,11 +25,13 @@ export interface ListProps<Item> {
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
   loadingMore?: boolean;
+  listRef?: Ref<FlashListRef<Item>>;
+  drawDistance?: number;
 }
 
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, itemType, extraData, listHeader, listFooter, gap = spacing.sm } = props;
-  const { onRefresh, onEndReached } = props;
+  const { onRefresh, onEndReached, listRef, drawDistance } = props;
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
@@ -39,7 +41,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <View style={styles.bleed}>
       <FlashList
+        ref={listRef}
         data={items}
+        drawDistance={drawDistance}
         keyExtractor={keyOf}
         getItemType={itemType}
         extraData={extraData}
