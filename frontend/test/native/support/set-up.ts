@@ -1,3 +1,4 @@
+import '../hardware/date-dialogs';
 import '../hardware/network';
 import '../hardware/nfc-radio';
 
