@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PickedFile } from './file-types';
 import { PHOTO_MIME } from './photo-format';
 
@@ -16,6 +17,8 @@ function photosOf({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
 
 /** Every picker resolves to no files when it is cancelled. Browsers ignore `limit`. */
 export async function choosePhotos(limit?: number): Promise<PickedFile[]> {
+  // In a browser, one stray non-image makes the image picker drop the whole choice without naming it.
+  if (Platform.OS === 'web') return chooseDocuments('image/*');
   return photosOf(
     await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ['images'],
@@ -30,8 +33,8 @@ export async function takePhotoWithCameraApp(): Promise<PickedFile[]> {
   return photosOf(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
 }
 
-export async function chooseDocuments(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+export async function chooseDocuments(type = '*/*'): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
   return (assets ?? []).map(({ uri, file, name, mimeType, size }) => ({
     uri,
     blob: file,

@@ -11,6 +11,8 @@ export interface PinCredential {
 /** How one account signs on this device. It never leaves the device. */
 export type SigningCredential = { method: 'device' } | { method: 'passkey'; id: number[] } | PinCredential;
 
+const listeners = new Set<() => void>();
+
 const keyOf = (account: string): string => `device/signing/v1/${account}`;
 
 export async function loadCredential(account: string): Promise<SigningCredential | undefined> {
@@ -18,10 +20,17 @@ export async function loadCredential(account: string): Promise<SigningCredential
   return stored === undefined ? undefined : (JSON.parse(stored) as SigningCredential);
 }
 
-export function saveCredential(account: string, credential: SigningCredential): Promise<void> {
-  return storage.set(keyOf(account), JSON.stringify(credential));
+export async function saveCredential(account: string, credential: SigningCredential): Promise<void> {
+  await storage.set(keyOf(account), JSON.stringify(credential));
+  listeners.forEach((listener) => listener());
 }
 
-export function forgetCredential(account: string): Promise<void> {
-  return storage.remove([keyOf(account)]);
+export async function forgetCredential(account: string): Promise<void> {
+  await storage.remove([keyOf(account)]);
+  listeners.forEach((listener) => listener());
+}
+
+export function onCredentialChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }

@@ -14,7 +14,7 @@ interface SetUpSheetProps {
 /** For someone who skipped set-up at sign-in and now has something to sign. */
 export function SetUpSheet({ prompt, onFinish }: SetUpSheetProps): ReactElement {
   const { t } = useTranslation('signing');
-  const { state } = useSigningState();
+  const state = useSigningState();
   return (
     <Sheet open={state !== undefined} title={t('setUp.title')} onClose={() => onFinish()}>
       <Text>{t('setUp.thenSigns', { reason: prompt.title, name: prompt.userName })}</Text>

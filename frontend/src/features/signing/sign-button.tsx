@@ -1,5 +1,5 @@
 import type { Signature } from '@millwright/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
@@ -23,6 +23,9 @@ interface SignButtonProps {
   testID?: string;
 }
 
+/** A face, or a finger already on the reader, can answer the prompt between the two halves of a double tap. */
+const DOUBLE_TAP_MS = 700;
+
 export function SignButton({
   reason,
   validate,
@@ -33,11 +36,16 @@ export function SignButton({
   const { subtitle } = useSignatory();
   const { sign, failure } = useSigner();
   const { run, busy, error } = useSingleRun();
+  const lastSigningBegan = useRef(0);
 
   async function signAndCommit(): Promise<void> {
+    const began = Date.now();
+    if (Math.abs(began - lastSigningBegan.current) < DOUBLE_TAP_MS) return;
     if (validate && !(await validate())) return;
     const signature = await sign(reason ?? button.label);
-    if (signature) await onSigned(signature);
+    if (!signature) return;
+    lastSigningBegan.current = began;
+    await onSigned(signature);
   }
 
   return (

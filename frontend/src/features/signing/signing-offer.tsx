@@ -9,10 +9,10 @@ import { colors, radii, spacing, tones } from '@/src/theme/tokens';
 import { SigningSetUp } from './signing-set-up';
 import { useSigningState } from './use-signing-state';
 
-/** Follows a sign-in. Someone who is already set up on this device passes straight through. */
+/** Follows a sign-in. It is done once the user is set up, which for some is at once. */
 export function SigningOffer({ onDone }: { onDone(): void }): ReactElement | null {
   const { t } = useTranslation('signing');
-  const { state } = useSigningState();
+  const state = useSigningState();
 
   const passThrough = useEffectEvent(onDone);
   const enrolled = state?.enrolled;
@@ -29,7 +29,7 @@ export function SigningOffer({ onDone }: { onDone(): void }): ReactElement | nul
       <Text variant="heading" role="heading" aria-level={2}>
         {t('setUp.title')}
       </Text>
-      <SigningSetUp state={state} onSetUp={() => onDone()} />
+      <SigningSetUp state={state} />
       <Button variant="text" label={t('setUp.notNow')} onPress={onDone} />
     </Card>
   );

@@ -17,7 +17,7 @@ interface SigningSetUpProps {
   state: SigningState;
   /** Whether finishing the set-up also signs something. */
   signs?: boolean;
-  onSetUp(method: SigningMethod): void;
+  onSetUp?(method: SigningMethod): void;
 }
 
 /** Enrols the device's own check, or a signing PIN in a browser where that is missing or will not work. */
@@ -39,13 +39,13 @@ export function SigningSetUp({
     if (outcome !== 'verified') return setFailure(outcome);
     if (!user.biometricEnrolled)
       await engine.submit({ entity: 'user', op: 'update', payload: { biometricEnrolled: true } });
-    onSetUp(status === 'device' ? 'device' : 'passkey');
+    onSetUp?.(status === 'device' ? 'device' : 'passkey');
   }
 
   if (status === 'noLock' || status === 'insecure' || status === 'unavailable')
     return <FailureNotice failure={status} />;
   if (!hasAuthenticator || prefersPin)
-    return <NewPinForm account={signatory.account} signs={signs} onSaved={() => onSetUp('pin')} />;
+    return <NewPinForm account={signatory.account} signs={signs} onSaved={() => onSetUp?.('pin')} />;
 
   return (
     <>

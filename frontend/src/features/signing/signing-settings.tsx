@@ -9,13 +9,12 @@ import { useSigningState } from './use-signing-state';
 
 export function SigningSettings(): ReactElement | null {
   const { t } = useTranslation('signing');
-  const { state, refresh } = useSigningState();
+  const state = useSigningState();
   const [open, setOpen] = useState(false);
   if (!state) return null;
 
   function finish(): void {
     setOpen(false);
-    refresh();
     showToast({ message: t('setUp.done') });
   }
 

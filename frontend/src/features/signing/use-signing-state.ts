@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAccount } from '@/src/data/use-account';
 import { authenticator } from '@/src/device/authenticator';
 import type { SigningStatus } from '@/src/device/authenticator-types';
 import { onForegroundChange } from '@/src/device/connectivity';
 import { crashReports } from '@/src/device/crash-reports';
-import { loadCredential } from '@/src/device/signing-credential';
+import { loadCredential, onCredentialChange } from '@/src/device/signing-credential';
 
 export interface SigningState {
   status: SigningStatus | 'unavailable';
@@ -28,15 +28,16 @@ async function inspect(account: string): Promise<SigningState> {
 }
 
 /** How the signed-in user can sign here. It looks again when they come back, perhaps from setting a screen lock. */
-export function useSigningState(): { state?: SigningState; refresh(): void } {
+export function useSigningState(): SigningState | undefined {
   const account = useAccount().key;
   const [state, setState] = useState<SigningState>();
-  const refresh = useCallback(() => void inspect(account).then(setState), [account]);
 
   useEffect(() => {
-    refresh();
-    return onForegroundChange((active) => active && refresh());
-  }, [refresh]);
+    const look = (): void => void inspect(account).then(setState);
+    look();
+    const stops = [onCredentialChange(look), onForegroundChange(look)];
+    return () => stops.forEach((stop) => stop());
+  }, [account]);
 
-  return { state, refresh };
+  return state;
 }
