@@ -1,0 +1,20 @@
+type SystemError = NodeJS.ErrnoException & { address?: string; port?: number; hostname?: string };
+
+const causes: Record<string, (error: SystemError) => string> = {
+  ENOENT: ({ path }) => `${path}: no such file or folder.`,
+  EACCES: ({ path, port }) => `${path ?? `Port ${port}`}: permission denied.`,
+  EISDIR: ({ path }) => `${path ?? 'That'} is a folder, not a file.`,
+  ENOSPC: () => 'The disk is full.',
+  EADDRINUSE: ({ port }) => `Port ${port} is in use. Choose another with --port.`,
+  EADDRNOTAVAIL: ({ address }) => `${address} is not an address of this machine. Check --host.`,
+  ENOTFOUND: ({ hostname }) => `There is no host named ${hostname}. Check --host or DATABASE_URL.`,
+  ECONNREFUSED: ({ address, port }) =>
+    `PostgreSQL at ${address}:${port} refused the connection. Check DATABASE_URL.`,
+};
+
+/** A failure's cause in a line or two, for someone who runs the server rather than develops it. */
+export function explain(error: unknown): string {
+  if (error instanceof AggregateError && error.errors.length > 0) return explain(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return causes[(error as SystemError).code ?? '']?.(error) ?? error.message;
+}
