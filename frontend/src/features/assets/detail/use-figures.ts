@@ -1,0 +1,17 @@
+import { type AssetFigures, figuresOf, toInstant } from '@millwright/domain';
+import { useMemo } from 'react';
+import { useMe } from '@/src/data/use-me';
+import { useSelect } from '@/src/data/use-records';
+
+export function useFigures(assetIds: readonly string[]): AssetFigures {
+  const { timeZone } = useMe().site;
+  const summaries = useSelect((records) => assetIds.map((id) => records.get('assetSummary', id)), [assetIds]);
+  const histories = useSelect(
+    (records) => assetIds.flatMap((id) => records.list('workHistory', 'parent', id)),
+    [assetIds],
+  );
+  return useMemo(
+    () => figuresOf(summaries, histories, toInstant(Date.now()), timeZone),
+    [summaries, histories, timeZone],
+  );
+}

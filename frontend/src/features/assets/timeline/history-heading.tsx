@@ -1,0 +1,93 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/src/components/chip';
+import { IconButton } from '@/src/components/icon-button';
+import { Inline } from '@/src/components/inline';
+import { SearchField } from '@/src/components/search-field';
+import { Section } from '@/src/components/section';
+import { useEngine } from '@/src/data/use-engine';
+import { useFormat } from '@/src/data/use-format';
+import { useMe } from '@/src/data/use-me';
+import { useMoment } from '../use-moment';
+import { dotted } from '../dotted';
+import { filterLabels, isFiltered } from './filter-labels';
+import { FilterSheet } from './filter-sheet';
+import { isHistory } from './merge-timeline';
+import type { HistoryFilter } from './use-history-filter';
+import type { Timeline } from './use-timeline';
+
+interface HistoryHeadingProps {
+  timeline: Timeline;
+  /** How many histories the scope has in all, by the device's figures. */
+  total: number;
+  search: HistoryFilter;
+  scopeChoice: ReactNode;
+}
+
+export function HistoryHeading({ timeline, total, search, scopeChoice }: HistoryHeadingProps): ReactElement {
+  const { t } = useTranslation('assets');
+  const { records } = useEngine();
+  const { timeZone } = useMe().site;
+  const format = useFormat();
+  const moment = useMoment();
+  const [filtering, setFiltering] = useState(false);
+  const { conditions, setConditions } = search;
+  const labels = filterLabels(conditions, { records, format, timeZone });
+  const { entries, beyond, reach, offline, asOf } = timeline;
+
+  function extent(): string | undefined {
+    if (isFiltered(search.filter)) {
+      const count = entries.length + beyond.length;
+      if (reach === 'all') return t('history.found', { count });
+      if (offline) return t('history.foundOnDevice', { count });
+      return count > 0 ? t('history.foundSoFar', { count }) : undefined;
+    }
+    if (total === 0) return undefined;
+    const shown = offline ? entries.filter(isHistory).length : total;
+    if (shown >= total) return t('history.total', { count: shown });
+    return t(reach === 'device' ? 'history.onDevice' : 'history.latestOf', { shown, total });
+  }
+
+  return (
+    <Section
+      title={t('history.title')}
+      aside={dotted([offline && asOf && t('history.asOf', { when: moment(asOf) }), extent()])}
+    >
+      <SearchField
+        value={search.text}
+        onChange={search.setText}
+        placeholder={t('history.search')}
+        trailing={
+          <IconButton
+            plain
+            icon="options"
+            tone="green"
+            label={t('history.filter')}
+            onPress={() => setFiltering(true)}
+          />
+        }
+      />
+      {labels.length > 0 && (
+        <Inline>
+          {labels.map(({ field, label }) => (
+            <Chip
+              key={field}
+              icon="close"
+              label={label}
+              accessibilityLabel={t('history.remove', { filter: label })}
+              onPress={() => setConditions({ ...conditions, [field]: undefined })}
+            />
+          ))}
+        </Inline>
+      )}
+      {filtering && (
+        <FilterSheet
+          filter={conditions}
+          onChange={setConditions}
+          onClose={() => setFiltering(false)}
+          scopeChoice={scopeChoice}
+        />
+      )}
+    </Section>
+  );
+}

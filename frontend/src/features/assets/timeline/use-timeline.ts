@@ -1,0 +1,88 @@
+import {
+  type Asset,
+  type AssetScope,
+  type AssetWorkResponse,
+  type Instant,
+  timelineEntities,
+  timelineEntry,
+  type TimelineFilter,
+  timelineMatcher,
+  toInstant,
+} from '@millwright/domain';
+import { useMemo } from 'react';
+import { describeError } from '@/src/data/describe-problem';
+import { useAssetWork } from '@/src/data/use-asset-work';
+import { useMe } from '@/src/data/use-me';
+import { useRecentTimeline } from '@/src/data/use-recent-timeline';
+import { useSelect } from '@/src/data/use-records';
+import { useSyncStatus } from '@/src/data/use-sync-status';
+import { mergeTimeline, type MergedTimeline, type ServerRun } from './merge-timeline';
+
+const rowsPerPage = 100;
+
+export interface TimelineView {
+  asset: Asset;
+  scope: AssetScope;
+  /** The assets in that scope. */
+  assetIds: readonly string[];
+  filter: TimelineFilter;
+}
+
+export interface Timeline extends MergedTimeline {
+  /** How far back the rows reach without a hole: to the start, part of the way, or with no such promise. */
+  reach: 'all' | 'latest' | 'device';
+  offline: boolean;
+  asOf?: Instant;
+  loading: boolean;
+  error?: string;
+  loadMore: () => void;
+  retry: () => Promise<unknown>;
+}
+
+const runOf = (pages: readonly AssetWorkResponse[]): ServerRun => ({
+  entries: pages.flatMap(({ timeline }) => timeline),
+  complete: pages.at(-1)?.cursor === null,
+});
+
+/** The server's pages, or failing those the stored latest rows, with the device's own records laid over them. */
+export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): Timeline {
+  const { timeZone } = useMe().site;
+  const { online, lastSyncedAt } = useSyncStatus();
+  const query = useAssetWork(asset.id, { ...filter, scope, limit: rowsPerPage });
+  const recent = useRecentTimeline(assetIds[0] ?? asset.id);
+  const lists = useSelect(
+    (records) =>
+      timelineEntities.flatMap((entity) => assetIds.map((id) => records.list(entity, 'parent', id))),
+    [assetIds],
+  );
+
+  const pages = query.data?.pages;
+  const stored = pages ? undefined : recent.page;
+  const { run, merged } = useMemo(() => {
+    const held = lists.flatMap((list, index) => {
+      const entity = timelineEntities[Math.floor(index / assetIds.length)];
+      return entity ? list.map((record) => timelineEntry(entity, record)) : [];
+    });
+    // The stored rows are one asset's, so they are no unbroken run of several assets' work.
+    const storedRun = stored && assetIds.length === 1 ? runOf([stored]) : undefined;
+    const serverRun = pages ? runOf(pages) : storedRun;
+    const known = serverRun ? held : [...(stored?.timeline ?? []), ...held];
+    return { run: serverRun, merged: mergeTimeline(serverRun, known, timelineMatcher(filter, timeZone)) };
+  }, [lists, assetIds.length, pages, stored, filter, timeZone]);
+
+  const offline = !online;
+  const stalled = offline || query.isError;
+  const shown = useMemo(() => (stalled ? merged : { ...merged, beyond: [] }), [merged, stalled]);
+  return {
+    ...shown,
+    reach: run ? (run.complete ? 'all' : 'latest') : 'device',
+    offline,
+    asOf: pages ? toInstant(query.dataUpdatedAt) : run ? recent.fetchedAt : lastSyncedAt,
+    loading: stalled ? recent.loading && !run : !run?.complete,
+    error: query.error && !offline ? describeError(query.error) : undefined,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetching && !stalled) void query.fetchNextPage();
+    },
+    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+  };
+}
