@@ -1,9 +1,5 @@
 export const home = {
-  greeting: {
-    morning: 'Good morning, {{name}}',
-    afternoon: 'Good afternoon, {{name}}',
-    evening: 'Good evening, {{name}}',
-  },
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   pill: {
     synced: 'Synced',
     sending: 'Sending',
@@ -12,24 +8,14 @@ export const home = {
   },
   scan: 'Scan a tag',
   workingNow: 'Working now',
-  openJobs: {
-    label: 'Open jobs',
-    overdue: '{{count}} overdue',
-    onTime: 'None overdue',
-    none: 'Nothing assigned',
-  },
-  approvals: {
-    label: 'Pending approval',
-    toReview: 'For you to review',
-    yours: 'Your completed work',
-    none: 'Nothing waiting',
-  },
-  requests: { label: 'Open requests', waiting: 'Waiting for an answer', none: 'Nothing waiting' },
+  openJobs: { label: 'Open jobs', overdue: '{{count}} overdue', yours: 'Assigned' },
+  approvals: { label: 'Approvals', toReview: 'To review', yours: 'Pending' },
+  requests: { label: 'Requests', waiting: 'Waiting for an answer' },
   unsynced: {
     label: 'Unsynced',
-    none: 'Nothing to send',
+    synced: 'All sent',
     sending: 'On its way',
     offline: 'Sent on reconnect',
-    refused: '{{count}} refused',
+    attention: '{{count}} refused',
   },
 } as const;

@@ -1,0 +1,64 @@
+import { siteClock } from '@millwright/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/button';
+import { Inline } from '@/src/components/inline';
+import { Screen } from '@/src/components/screen';
+import { Text } from '@/src/components/text';
+import { useMe } from '@/src/data/use-me';
+import { Brand } from '@/src/features/shell/brand';
+import { ModuleRows } from '@/src/features/shell/module-rows';
+import { menuModules } from '@/src/features/shell/modules';
+import { AttentionNotice } from '@/src/features/sync/attention-notice';
+import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useNow } from '@/src/hooks/use-now';
+import { CountTiles } from './count-tiles';
+import { SyncPill } from './sync-pill';
+import { WorkingNow } from './working-now';
+
+/** These have a tile of their own above the list. */
+const tiled = ['work', 'approvals', 'sync'];
+
+function partOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation(['home', 'shell', 'common']);
+  const { user, site } = useMe();
+  const wide = useIsWide();
+  const now = useNow();
+
+  const greeting = (
+    <View style={styles.greeting}>
+      <Text variant="title" role="heading">
+        {t(`greeting.${partOfDay(siteClock(now, site.timeZone).hour())}`)}
+      </Text>
+      <Text variant="caption">{[user.name, t(`common:role.${user.role}`), site.name].join(' · ')}</Text>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('shell:modules.home.title')}
+      header={
+        <Inline spread>
+          {wide ? greeting : <Brand />}
+          <SyncPill />
+        </Inline>
+      }
+    >
+      {!wide && greeting}
+      <AttentionNotice />
+      <CountTiles now={now} />
+      <Button icon="scan" label={t('scan')} onPress={() => router.navigate('/scan')} />
+      <WorkingNow />
+      <ModuleRows modules={menuModules(user.role).filter(({ key }) => !tiled.includes(key))} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ greeting: { flexShrink: 1 } });

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, type EmptyStateProps } from '@/src/components/empty-state';
+import { Screen } from '@/src/components/screen';
+import { spacing } from '@/src/theme/tokens';
+
+/** A whole screen that says why the app cannot go on here. Its children are the ways out. */
+export function DeadEnd({
+  children,
+  ...state
+}: Omit<EmptyStateProps, 'action'> & { children: ReactNode }): ReactElement {
+  return (
+    <Screen title={state.title} header={null}>
+      <View style={styles.middle}>
+        <EmptyState {...state} action={<View style={styles.actions}>{children}</View>} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  actions: { gap: spacing.sm, maxWidth: '100%' },
+});

@@ -1,0 +1,69 @@
+import type { Role } from '@millwright/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/src/components/icon';
+import { Text } from '@/src/components/text';
+import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
+import { ModuleLink } from './module-link';
+import { dockModules, moduleOfRoute } from './modules';
+import { usePlace } from './use-place';
+
+/** Signing in and the two steps that complete a job take the whole screen. */
+const fullScreenRoutes = ['sign-in', 'job/[id]/confirm', 'job/[id]/review'];
+
+export function Dock({ role }: { role: Role }): ReactElement | null {
+  const { t } = useTranslation('shell');
+  const { route, onTab } = usePlace();
+  if (fullScreenRoutes.includes(route)) return null;
+
+  const current = moduleOfRoute(route)?.key;
+  return (
+    <View role="navigation" aria-label={t('mainNavigation')} style={styles.dock}>
+      {dockModules(role).map((module) => {
+        const active = module.key === current;
+        const label = t(`modules.${module.key}.short`);
+        return (
+          <ModuleLink key={module.key} {...{ module, label, active, onTab }} style={styles.item}>
+            {module.key === 'scan' ? (
+              <View style={[styles.glyph, styles.scan]}>
+                <Icon name="scan" color={colors.onAccent} />
+              </View>
+            ) : (
+              <View style={styles.glyph}>
+                <Icon
+                  name={active ? module.icon : `${module.icon}-outline`}
+                  size={22}
+                  color={active ? colors.green : colors.muted}
+                />
+              </View>
+            )}
+            <Text
+              tone={active ? 'green' : 'neutral'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </ModuleLink>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  item: {
+    flex: 1,
+    minHeight: sizes.primary,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+  },
+  glyph: { width: sizes.target, height: 30, alignItems: 'center', justifyContent: 'center' },
+  scan: { borderRadius: radii.pill, backgroundColor: colors.green },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+});

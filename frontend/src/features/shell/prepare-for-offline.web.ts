@@ -1,0 +1,43 @@
+import { ctx as routes } from 'expo-router/_ctx';
+import { SheetPanel } from '@/src/components/sheet-panel.web';
+import { onLinkChange } from '@/src/device/connectivity';
+
+/** Safari has no requestIdleCallback. A short pause between screens leaves room for a tap everywhere. */
+const pauseMs = 20;
+/** Lets the first screen draw and fill before anything competes with it. */
+const headStartMs = 500;
+
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** A job is what is most often opened first. */
+const isJob = (route: string): number => Number(route.startsWith('./job/'));
+
+async function loadScreens(): Promise<void> {
+  for (const route of routes.keys().sort((a, b) => isJob(b) - isJob(a))) {
+    await routes(route);
+    await pause(pauseMs);
+  }
+  await SheetPanel.preload();
+}
+
+/** The worker keeps every exported file, the icon font and the barcode reader included. */
+async function installWorker(): Promise<void> {
+  await navigator.serviceWorker.register('/service-worker.js');
+  await navigator.serviceWorker.ready;
+}
+
+async function prepare(): Promise<void> {
+  await pause(headStartMs);
+  await Promise.all([loadScreens(), installWorker()]);
+  document.documentElement.dataset.offlineReady = '';
+}
+
+/** Fetches the rest of the web build, so that every screen opens at once and with no network. */
+export function prepareForOffline(): (() => void) | void {
+  // It fails with no network, and on plain HTTP, which allows no worker. Screens then load as they are opened.
+  const attempt = (): void => void prepare().catch(() => undefined);
+  attempt();
+  return onLinkChange((connected) => {
+    if (connected) attempt();
+  });
+}
