@@ -1,0 +1,4 @@
+import type { Account } from './account';
+import { accountOf, useSession } from './session';
+
+export const useAccount = (): Account => useSession(accountOf);

@@ -1,0 +1,37 @@
+import { type MemoryRecords, type RecordOf, tagKey } from '@millwright/domain';
+import { useCallback } from 'react';
+import { useEngine } from './use-engine';
+
+const taggedEntities = ['asset', 'part', 'meter'] as const;
+type Tagged = (typeof taggedEntities)[number];
+
+export type TagMatch = { [E in Tagged]: { entity: E; record: RecordOf<E>; value: string } }[Tagged];
+
+/** A table keeps its identity until it changes, so its index is built once and goes with it. */
+const indexes = new WeakMap<object, Map<string, RecordOf<Tagged>>>();
+
+function indexOf(table: readonly RecordOf<Tagged>[]): Map<string, RecordOf<Tagged>> {
+  let index = indexes.get(table);
+  if (!index) {
+    index = new Map();
+    for (const record of table) for (const tag of record.tagValues) index.set(tagKey(tag), record);
+    indexes.set(table, index);
+  }
+  return index;
+}
+
+function findByTag(records: MemoryRecords, values: readonly string[]): TagMatch | undefined {
+  for (const value of values) {
+    for (const entity of taggedEntities) {
+      const record = indexOf(records.all(entity)).get(tagKey(value));
+      if (record) return { entity, record, value } as TagMatch;
+    }
+  }
+  return undefined;
+}
+
+/** Finds what the first known one of a scan's values belongs to. */
+export function useTagLookup(): (values: readonly string[]) => TagMatch | undefined {
+  const { records } = useEngine();
+  return useCallback((values) => findByTag(records, values), [records]);
+}

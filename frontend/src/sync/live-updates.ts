@@ -1,0 +1,47 @@
+import type { Nudge } from '@millwright/domain';
+import { Backoff } from './backoff';
+import type { Ports } from './ports';
+
+/** A stream that lasted this long was sound, so its end is no reason to wait longer next time. */
+const soundStreamMs = 10_000;
+
+/**
+ * The server's event stream. It asks for a sync when it opens and after it ends, and a sync that works
+ * opens it again, so a device behind a proxy that blocks streams still catches up.
+ */
+export class LiveUpdates {
+  private stream?: AbortController;
+  private readonly backoff: Backoff;
+
+  constructor(
+    private readonly ports: Pick<Ports, 'api' | 'clock'>,
+    private readonly onNudge: (nudge: Nudge) => void,
+    private readonly askForSync: () => void,
+  ) {
+    this.backoff = new Backoff(ports.clock);
+  }
+
+  connect(): void {
+    if (this.stream || this.backoff.isWaiting) return;
+    const { api, clock } = this.ports;
+    const stream = (this.stream = new AbortController());
+    let openedAt = Infinity;
+    const onOpen = (): void => {
+      openedAt = clock.now();
+      this.askForSync();
+    };
+    const onEnd = (): void => {
+      if (this.stream !== stream) return;
+      this.stream = undefined;
+      if (clock.now() - openedAt > soundStreamMs) this.backoff.reset();
+      this.backoff.schedule(this.askForSync);
+    };
+    api.listen({ onOpen, onNudge: this.onNudge }, stream.signal).then(onEnd, onEnd);
+  }
+
+  disconnect(): void {
+    this.backoff.reset();
+    this.stream?.abort();
+    this.stream = undefined;
+  }
+}
