@@ -1,6 +1,6 @@
 import { limits } from '@millwright/domain';
 
-import { always, code, date, money, text, whenNew, wholeNumber, yesNo } from '../cells/columns';
+import { code, date, money, text, whenNew, wholeNumber, yesNo } from '../cells/columns';
 import { importLimits } from '../import/limits';
 import type { KindDescription } from './kind';
 

@@ -1,6 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 
 import { getBOMEncoding, normalizeEncoding } from '@exodus/bytes/encoding.js';
 
@@ -20,7 +22,7 @@ const oldOfficeSignature = 'd0cf11e0';
 
 async function isTextIn(encoding: string, path: string): Promise<boolean> {
   try {
-    for await (const _text of textOf(path, encoding));
+    await finished(Readable.from(textOf(path, encoding)).resume());
     return true;
   } catch (error) {
     if (error instanceof TypeError) return false;

@@ -12,8 +12,8 @@ export interface XmlVisitor {
 /** The zipped XML files that make up a workbook. */
 export interface XlsxPackage {
   has(part: string): boolean;
-  /** Visits a part's elements, pausing after each piece so that the caller can pass on what it has. */
-  scan(part: string, maxBytes: number, visitor: XmlVisitor): AsyncGenerator<void>;
+  /** Visits a part's elements, passing on whatever the visitor puts in `ready` as it goes. */
+  scan<T>(part: string, maxBytes: number, visitor: XmlVisitor, ready: T[]): AsyncGenerator<T>;
   read(part: string, maxBytes: number, visitor: XmlVisitor): Promise<void>;
   close(): void;
 }
@@ -63,7 +63,12 @@ export async function openXlsxPackage(path: string): Promise<XlsxPackage> {
     throw unreadable(error);
   }
 
-  async function* scan(part: string, maxBytes: number, visitor: XmlVisitor): AsyncGenerator<void> {
+  async function* scan<T>(
+    part: string,
+    maxBytes: number,
+    visitor: XmlVisitor,
+    ready: T[],
+  ): AsyncGenerator<T> {
     try {
       const entry = entries.get(part.toLowerCase());
       if (!entry) throw new Error(`it has no ${part}, as every .xlsx file does`);
@@ -71,7 +76,7 @@ export async function openXlsxPackage(path: string): Promise<XlsxPackage> {
       const parser = parserFor(visitor);
       for await (const xml of (await zip.openReadStreamPromise(entry)).setEncoding('utf8')) {
         parser.write(xml);
-        yield;
+        yield* ready.splice(0);
       }
       parser.close();
     } catch (error) {
@@ -83,7 +88,7 @@ export async function openXlsxPackage(path: string): Promise<XlsxPackage> {
     has: (part) => entries.has(part.toLowerCase()),
     scan,
     async read(part, maxBytes, visitor) {
-      for await (const _piece of scan(part, maxBytes, visitor));
+      await scan(part, maxBytes, visitor, []).next();
     },
     close: () => zip.close(),
   };

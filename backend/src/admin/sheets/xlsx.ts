@@ -113,7 +113,7 @@ function sheetAt(xlsx: XlsxPackage, part: string, name: string, workbook: Workbo
       return numberCell(Number(value), workbook.formats[Number(cell.s ?? 0)], workbook);
     }
 
-    const pieces = xlsx.scan(part, importLimits.sheetBytes, {
+    const visitor: XmlVisitor = {
       open(element, attributes) {
         if (element === 'c') {
           [cell, value, isFormula] = [attributes, undefined, false];
@@ -139,8 +139,8 @@ function sheetAt(xlsx: XlsxPackage, part: string, name: string, workbook: Workbo
           if (content !== '') row.cells[column] = content;
         }
       },
-    });
-    for await (const _piece of pieces) yield* ready.splice(0);
+    };
+    yield* xlsx.scan(part, importLimits.sheetBytes, visitor, ready);
   }
   return { name, rows, merges };
 }
