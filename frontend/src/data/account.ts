@@ -44,7 +44,7 @@ export interface AccountEvents {
 
 function announce(job: WorkOrder, engine: Engine): void {
   const asset = engine.records.get('asset', job.assetId);
-  const title = i18n.t('sync:newJob', { number: job.number });
+  const title = i18n.t('sync:newJob', { number: job.number ?? '' });
   const body = asset ? `${assetLabel(asset)}: ${job.description}` : job.description;
   pushService.deliver({ workOrderId: job.id, title, body }).catch(crashReports.reportError);
 }

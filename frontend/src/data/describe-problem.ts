@@ -1,13 +1,10 @@
 import { type Problem, problemOf } from '../api/failure';
 import { StorageError } from '../device/storage-types';
 import { i18n } from '../i18n';
-import type { refusals } from '../i18n/en/refusals';
-
-type Code = Exclude<keyof typeof refusals, 'terms'>;
 
 /** The names of entities and statuses arrive as the code spells them. */
 function inWords(details: Problem['details'] = {}): Record<string, string> {
-  const term = (name: string): string => i18n.t(`refusals:terms.${name}` as 'refusals:terms.asset', name);
+  const term = (name: string): string => i18n.t(`refusals:terms.${name}`, name);
   return Object.fromEntries(
     Object.entries(details).map(([key, value]) => [
       key,
@@ -20,7 +17,7 @@ function inWords(details: Problem['details'] = {}): Record<string, string> {
 export function describeProblem({ code, message, details }: Problem): string {
   const template: unknown = i18n.getResource('en', 'refusals', code);
   const lacksDetails = typeof template !== 'string' || (template.includes('{{') && !details);
-  return lacksDetails ? message : i18n.t(`refusals:${code as Code}`, { replace: inWords(details) });
+  return lacksDetails ? message : i18n.t(`refusals:${code}`, message, { replace: inWords(details) });
 }
 
 export const describeError = (error: unknown): string =>

@@ -65,7 +65,7 @@ const wordings: Wordings = {
 export function describeChange(change: PendingChange, records: RecordReader, format: Format): string {
   const wording = wordings[changeName(change)] as (payload: unknown, ...rest: unknown[]) => Wording;
   const [key, values] = wording(change.payload, records, format);
-  return i18n.t(`sync:change.${key}`, { replace: values }).trim();
+  return i18n.t(`sync:change.${key}`, key, { replace: values }).trim();
 }
 
 /** The job and asset that it is about, such as "WO-1042 · P-101 Feed pump". */

@@ -35,6 +35,7 @@ export const sync = {
     zeroRemoves: 'Enter 0 to leave this part out.',
     reading: 'Reading',
     description: 'Description',
+    descriptionMissing: 'Enter a description.',
     reset: 'The meter was reset',
     withoutFiles: 'Send without its photos and documents',
   },
