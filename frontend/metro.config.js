@@ -9,7 +9,7 @@ config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    name === '@expo/vector-icons/MaterialCommunityIcons' ? '@expo/vector-icons/Ionicons' : name,
+    name.endsWith('vector-icons/MaterialCommunityIcons') ? '@expo/vector-icons/Ionicons' : name,
     platform,
   );
 

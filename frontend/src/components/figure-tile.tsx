@@ -10,6 +10,8 @@ interface FigureTileProps {
   caption?: string;
   tone?: Tone;
   onPress?: () => void;
+  /** Drops the dot, for tiles that sit three across. */
+  narrow?: boolean;
   testID?: string;
 }
 
@@ -19,12 +21,13 @@ export function FigureTile({
   caption,
   tone = 'green',
   onPress,
+  narrow = false,
   testID,
 }: FigureTileProps): ReactElement {
   return (
     <Card tone={tone} onPress={onPress} style={styles.tile} testID={testID}>
       <View style={styles.head}>
-        <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />
+        {!narrow && <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />}
         <Text variant="overline" tone={tone} style={styles.label}>
           {label}
         </Text>

@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { ErrorState } from './error-state';
@@ -33,6 +35,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, itemType, extraData, listHeader, listFooter, gap = spacing.sm } = props;
   const { onRefresh, onEndReached, listRef, drawDistance } = props;
   const [refreshing, setRefreshing] = useState(false);
+  // A browser gives a covered screen no size. FlashList would measure that, and lose its place.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
@@ -40,41 +44,43 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
 
   return (
     <View style={styles.bleed}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        drawDistance={drawDistance}
-        keyExtractor={keyOf}
-        getItemType={itemType}
-        extraData={extraData}
-        renderItem={({ item, index }) => (
-          <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-        )}
-        ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <ListStatus {...props} />
-            {listFooter}
-          </View>
-        }
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={refreshing}
-              onRefresh={refresh}
-              tintColor={colors.green}
-              colors={[colors.green]}
-              progressBackgroundColor={colors.raised}
-            />
-          )
-        }
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1}
-        // Anchoring would hide rows that a filter or a sync adds at the top.
-        maintainVisibleContentPosition={unanchored}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.gutter}
-      />
+      <Freeze freeze={hidden}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          drawDistance={drawDistance}
+          keyExtractor={keyOf}
+          getItemType={itemType}
+          extraData={extraData}
+          renderItem={({ item, index }) => (
+            <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+          )}
+          ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              <ListStatus {...props} />
+              {listFooter}
+            </View>
+          }
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tintColor={colors.green}
+                colors={[colors.green]}
+                progressBackgroundColor={colors.raised}
+              />
+            )
+          }
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          // Anchoring would hide rows that a filter or a sync adds at the top.
+          maintainVisibleContentPosition={unanchored}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.gutter}
+        />
+      </Freeze>
     </View>
   );
 }

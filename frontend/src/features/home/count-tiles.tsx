@@ -33,6 +33,7 @@ function OpenJobsTile({ now }: { now: Instant }): ReactElement {
   const overdue = jobs.filter((job) => isOverdue(job, now)).length;
   return (
     <FigureTile
+      narrow
       label={t('openJobs.label')}
       value={ready ? jobs.length : unknown}
       caption={overdue > 0 ? t('openJobs.overdue', { count: overdue }) : t('openJobs.yours')}
@@ -53,6 +54,7 @@ function ApprovalsTile(): ReactElement {
   );
   return (
     <FigureTile
+      narrow
       tone="blue"
       label={t('approvals.label')}
       value={ready ? pending.length : unknown}
@@ -72,6 +74,7 @@ function RequestsTile(): ReactElement {
   );
   return (
     <FigureTile
+      narrow
       label={t('requests.label')}
       value={ready ? waiting.length : unknown}
       caption={t('requests.waiting')}
@@ -87,6 +90,7 @@ function UnsyncedTile(): ReactElement {
   const standing = unsent === 0 ? 'synced' : state;
   return (
     <FigureTile
+      narrow
       tone={standing === 'synced' ? 'neutral' : syncTones[standing]}
       label={t('unsynced.label')}
       value={unsent}

@@ -13,7 +13,8 @@ const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout
 const isJob = (route: string): number => Number(route.startsWith('./job/'));
 
 async function loadScreens(): Promise<void> {
-  for (const route of routes.keys().sort((a, b) => isJob(b) - isJob(a))) {
+  const names: string[] = routes.keys();
+  for (const route of names.sort((a, b) => isJob(b) - isJob(a))) {
     await routes(route);
     await pause(pauseMs);
   }

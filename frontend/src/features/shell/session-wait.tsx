@@ -8,8 +8,11 @@ import { DeadEnd } from './dead-end';
 /** Stands in for every screen while the user's records cannot be opened yet. */
 export function SessionWait({ status }: { status: 'preparing' | 'elsewhere' | 'failed' }): ReactElement {
   const { t } = useTranslation(['shell', 'common']);
-  const cause = useSession((session) => session.error);
-  const words = { title: t(`${status}.title`), message: t(`${status}.message`, { cause }) };
+  const cause = useSession((session) => session.error ?? '');
+  const words = {
+    title: t(`${status}.title`),
+    message: status === 'failed' ? t('failed.message', { cause }) : t(`${status}.message`),
+  };
 
   switch (status) {
     case 'preparing':

@@ -15,7 +15,7 @@ export const home = {
     label: 'Unsynced',
     synced: 'All sent',
     sending: 'On its way',
-    offline: 'Sent on reconnect',
+    offline: 'Saved here',
     attention: '{{count}} refused',
   },
 } as const;
