@@ -1,4 +1,4 @@
-import { type Instant, type Intent, type Timer, toInstant } from '@millwright/domain';
+import { type Instant, type Intent, type Span, type Timer, toInstant } from '@millwright/domain';
 import { uuid } from '@/src/device/uuid';
 
 export const startTimer = (parentId: string, startAt: Instant): Intent => ({
@@ -11,3 +11,11 @@ export const stopTimer = (
   { entryId, parentId, startAt }: Timer,
   endAt: Instant = toInstant(Date.now()),
 ): Intent => ({ entity: 'timer', op: 'delete', payload: { id: entryId, parentId, startAt, endAt } });
+
+export const logTime = (id: string, parentId: string, { startAt, endAt }: Span): Intent => ({
+  entity: 'timeEntry',
+  op: 'create',
+  payload: { id, parentId, startAt, endAt },
+});
+
+export const removeTime = (id: string): Intent => ({ entity: 'timeEntry', op: 'delete', payload: { id } });

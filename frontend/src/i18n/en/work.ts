@@ -26,7 +26,6 @@ export const work = {
     sheet: 'Notes and photos',
     note: 'Your note',
     saveNote: 'Save note',
-    noNotes: 'No notes or photos on this task.',
     remove: 'Remove task',
     add: 'Add task',
     newTitle: 'New task',
@@ -40,7 +39,7 @@ export const work = {
     title: 'Time',
     total: '{{minutes}} in all',
     none: 'No time logged',
-    quick: '+{{minutes}} min',
+    quick: '+{{minutes}}',
     quickLabel: 'Add {{minutes}} minutes',
     added: 'Added {{minutes}}',
     other: 'Enter time',
@@ -58,6 +57,7 @@ export const work = {
     minutesHint: 'Logged just before now, clear of your other time.',
     start: 'Start',
     end: 'End',
+    endBeforeStart: 'The end must be after the start.',
     dateMissing: 'Enter a date and a time.',
     clash: 'You already have time logged for {{span}} on {{job}}.',
     clashTimer: 'Your timer on {{job}} has been running since {{since}}.',
@@ -79,7 +79,7 @@ export const work = {
   parts: {
     title: 'Parts',
     usedBefore: 'used here before',
-    none: 'No parts used',
+    stillReserved: 'Still reserved',
     suggestion: '{{part}} · {{available}} free',
     suggestionLabel: 'Issue 1 {{part}}, {{available}} available',
     add: 'Add part',
@@ -107,7 +107,6 @@ export const work = {
     quantity: 'Quantity',
     fewer: 'One fewer',
     more: 'One more',
-    amount: '{{qty}} {{uom}}',
     reserved: '{{qty}} reserved',
     allReturned: 'All returned',
     change: 'Issue or return {{part}}',
@@ -126,6 +125,5 @@ export const work = {
   attachments: {
     title: 'Photos and documents',
     removed: 'Removed {{name}}',
-    removeTitle: 'Remove this file?',
   },
 } as const;

@@ -1,0 +1,69 @@
+import { inPosition, missingTasks } from '@millwright/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/button';
+import { Text } from '@/src/components/text';
+import { useList } from '@/src/data/use-records';
+import { spacing } from '@/src/theme/tokens';
+
+interface CompleteFooterProps {
+  jobId: string;
+  /** Complete was pressed too soon, so the tasks are named and not only counted. */
+  showMissing: boolean;
+  onComplete: () => void;
+}
+
+const mostNamed = 3;
+/** The footer never scrolls away, so its words grow less than the content's do. */
+const fixed = { maxFontSizeMultiplier: 1.4, numberOfLines: 4 };
+
+export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFooterProps): ReactElement {
+  const { t } = useTranslation('jobs');
+  const tasks = useList('task', 'parent', jobId);
+  const missing = missingTasks(tasks);
+  const undone = tasks.filter(({ done }) => !done).length;
+
+  function left(): string {
+    if (missing.length > 0) return t('footer.left', { count: missing.length });
+    return undone > 0 ? t('footer.optionalLeft', { count: undone }) : t('footer.ready');
+  }
+
+  function named(): string {
+    const names = inPosition(missing)
+      .slice(0, mostNamed)
+      .map(({ text }) => text)
+      .join('; ');
+    const count = missing.length - mostNamed;
+    return count > 0
+      ? t('footer.missingMore', { tasks: names, count })
+      : t('footer.missing', { tasks: names });
+  }
+
+  return (
+    <>
+      {showMissing && missing.length > 0 && (
+        <Text variant="label" tone="red" role="alert" aria-live="assertive" {...fixed}>
+          {named()}
+        </Text>
+      )}
+      <View style={styles.bar}>
+        <Text variant="label" tone={missing.length > 0 ? 'amber' : 'neutral'} style={styles.left} {...fixed}>
+          {left()}
+        </Text>
+        <Button icon="checkmark-done" label={t('footer.complete')} onPress={onComplete} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  left: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+});

@@ -1,0 +1,33 @@
+import { availableOf, compare, compareText, type Decimal, type StockLevel, sum } from '@millwright/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/src/components/chip-group';
+import { useFormat } from '@/src/data/use-format';
+import { useAll } from '@/src/data/use-records';
+
+export const fullestStore = (levels: readonly StockLevel[]): StockLevel | undefined =>
+  [...levels].sort((a, b) => compare(availableOf(b), availableOf(a)) || compareText(a.id, b.id))[0];
+
+export const totalAvailable = (levels: readonly StockLevel[]): Decimal =>
+  sum(levels.map(availableOf)).toFixed();
+
+interface StoreChoiceProps {
+  levels: readonly StockLevel[];
+  value: string | undefined;
+  onChange: (storeId: string) => void;
+  uom?: string;
+  error?: string;
+}
+
+export function StoreChoice({ levels, uom, ...choice }: StoreChoiceProps): ReactElement {
+  const { t } = useTranslation('work');
+  const format = useFormat();
+  const stores = useAll('store');
+  const options = stores.flatMap(({ id, name }) => {
+    const level = levels.find(({ storeId }) => storeId === id);
+    if (!level) return [];
+    const available = format.quantity(availableOf(level), uom);
+    return { value: id, label: t('parts.storeOption', { store: name, available }) };
+  });
+  return <ChipGroup showLabel label={t('parts.store')} options={options} {...choice} />;
+}
