@@ -1,4 +1,4 @@
-import { assetLabel, can, type WorkRequest } from '@millwright/domain';
+import { assetLabel, type WorkRequest } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +10,11 @@ import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useFormat } from '@/src/data/use-format';
-import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
 import { RecordLoader, type RecordLink } from '@/src/features/assets/timeline/record-loader';
 import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { priorityLabel } from '@/src/features/forms/priority-choice';
 import { JobRow } from '@/src/features/jobs/job-row';
-import { RequestDecision } from '@/src/features/planning/request-decision';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { requestPill, standingOf } from './request-look';
 
@@ -31,7 +29,6 @@ export function RequestScreen(link: RecordLink): ReactElement {
 
 function RequestRecord({ request }: { request: WorkRequest }): ReactElement {
   const { t } = useTranslation('requests');
-  const { user } = useMe();
   const format = useFormat();
   const asset = useRecord('asset', request.assetId);
   const job = useRecord('workOrder', request.workOrderId);
@@ -79,7 +76,6 @@ function RequestRecord({ request }: { request: WorkRequest }): ReactElement {
           <JobRow job={job} onPress={() => router.push(`/job/${job.id}`)} />
         </Section>
       )}
-      {can(user.role, 'supervise') && <RequestDecision request={request} />}
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function ScanScreen(): ReactElement {
       return <Notice tone="warning" title={t('scan.notAPart')} message={message} />;
     }
     if (!ready) return <Notice tone="info" title={t('scan.loading')} message={t('scan.loadingHint')} />;
-    const value = scan.values[0]?.slice(0, longestQuoted);
+    const value = (scan.values[0] ?? '').slice(0, longestQuoted);
     const start = (way: keyof ScannerHandle) => (): void => {
       setMiss(undefined);
       scanner.current?.[way]();

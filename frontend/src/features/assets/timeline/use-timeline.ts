@@ -9,7 +9,7 @@ import {
   timelineMatcher,
   toInstant,
 } from '@millwright/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { describeError } from '@/src/data/describe-problem';
 import { useAssetWork } from '@/src/data/use-asset-work';
 import { useMe } from '@/src/data/use-me';
@@ -72,6 +72,15 @@ export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): T
 
   const offline = !online;
   const stalled = offline || query.isError;
+
+  // The end may be reached during a refresh, so the wish for the next page waits its turn.
+  const [wantedCursor, setWantedCursor] = useState<string | null>();
+  const cursor = pages?.at(-1)?.cursor;
+  const { isFetching, fetchNextPage } = query;
+  useEffect(() => {
+    if (cursor && cursor === wantedCursor && !isFetching && !stalled) void fetchNextPage();
+  }, [cursor, wantedCursor, isFetching, stalled, fetchNextPage]);
+
   const shown = useMemo(() => (stalled ? merged : { ...merged, beyond: [] }), [merged, stalled]);
   return {
     ...shown,
@@ -80,9 +89,7 @@ export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): T
     asOf: pages ? toInstant(query.dataUpdatedAt) : run ? recent.fetchedAt : lastSyncedAt,
     loading: stalled ? recent.loading && !run : !run?.complete,
     error: query.error && !offline ? describeError(query.error) : undefined,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching && !stalled) void query.fetchNextPage();
-    },
+    loadMore: () => setWantedCursor(cursor),
     retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };
 }

@@ -1,0 +1,3 @@
+import { ScanScreen } from '@/src/features/scan/scan-screen';
+
+export default ScanScreen;

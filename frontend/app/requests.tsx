@@ -1,0 +1,3 @@
+import { MyRequestsScreen } from '@/src/features/requests/my-requests-screen';
+
+export default MyRequestsScreen;
