@@ -6,8 +6,8 @@ import type { Ports } from './ports';
 const soundStreamMs = 10_000;
 
 /**
- * The server's event stream. It asks for a sync when it opens and after it ends, and a sync that works
- * opens it again, so a device behind a proxy that blocks streams still catches up.
+ * The server's event stream. Its first nudge says where the site stands. When it ends it asks for a sync,
+ * and a sync that works opens it again, so a device behind a proxy that blocks streams still catches up.
  */
 export class LiveUpdates {
   private stream?: AbortController;
@@ -26,10 +26,7 @@ export class LiveUpdates {
     const { api, clock } = this.ports;
     const stream = (this.stream = new AbortController());
     let openedAt = Infinity;
-    const onOpen = (): void => {
-      openedAt = clock.now();
-      this.askForSync();
-    };
+    const onOpen = (): void => void (openedAt = clock.now());
     const onEnd = (): void => {
       if (this.stream !== stream) return;
       this.stream = undefined;
