@@ -7,7 +7,7 @@ import type { Columns, Values } from '../cells/columns';
 import { counted } from '../import/problems';
 import type { KindDescription } from '../kinds/kind';
 
-type Rows = AsyncIterable<Values<Columns>>;
+type Rows = Iterable<Values<Columns>> | AsyncIterable<Values<Columns>>;
 
 /** A workbook is put together in memory. */
 const xlsxRowLimit = 100_000;

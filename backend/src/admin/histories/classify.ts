@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { Site, WorkHistory } from '@millwright/domain';
+import { derivedId, type PastWork, type Site } from '@millwright/domain';
 
 import { quoted, reject } from '../cells/cell-problem';
 import type { Values } from '../cells/columns';
@@ -11,25 +11,25 @@ import type { Row, Table } from '../import/table';
 import type { HistoryColumns } from '../kinds/histories';
 import type { Tally } from '../kinds/kind';
 import { atChosenSite, optional, remark, required } from '../kinds/rows';
-import type { Spool, SpooledHistory } from './spool';
+import type { Spool } from './spool';
 
-type Work = SpooledHistory['work'];
+type Work = Omit<PastWork, 'id'>;
 type Stored = Placed<'workHistory'>;
 
 export interface Sorting extends Tally {
   catalogue: Catalogue;
   site?: Site;
   spool: Spool;
-  /** Imported histories by their key. */
-  findImported(keys: string[]): Promise<Map<string, Stored>>;
-  /** Those of these ids that belong to histories recorded in the app. */
-  findRecorded(ids: string[]): Promise<Set<string>>;
+  /** Stored histories by their id. */
+  find(ids: string[]): Promise<Map<string, Stored>>;
   progress(done: number): void;
 }
 
 const rowsPerLookup = 500;
 
-const contentOf = (work: Work | WorkHistory): string =>
+const digest = (text: string): string => hash('sha256', text, 'base64url').slice(0, 16);
+
+const contentOf = (work: Work): string =>
   JSON.stringify([
     work.assetId,
     work.completedAt,
@@ -75,14 +75,15 @@ function workFrom(
 }
 
 /** A row with no reference is known by its content and by how many like it came before, so that all count. */
-function keyFor(sorting: Sorting, { number, values }: Row<HistoryColumns>): string {
+function idFor(sorting: Sorting, { number, values }: Row<HistoryColumns>): string {
   if (values.reference) {
-    const key = `r:${keyOf(values.reference)}`;
-    const { firstRow, times } = sorting.spool.see(key, number);
-    return times === 1 ? key : reject(`${quoted(values.reference)} is also on row ${firstRow}`, 'reference');
+    const key = keyOf(values.reference);
+    const { firstRow, times } = sorting.spool.see(`reference ${key}`, number);
+    if (times > 1) reject(`${quoted(values.reference)} is also on row ${firstRow}`, 'reference');
+    return derivedId('ref', digest(key));
   }
-  const content = hash('sha256', contentOf(workFrom(sorting, values).work), 'base64url').slice(0, 20);
-  return `c:${content}:${sorting.spool.see(content, number).times}`;
+  const content = digest(contentOf(workFrom(sorting, values).work));
+  return derivedId('row', derivedId(content, sorting.spool.see(content, number).times));
 }
 
 async function classifySome(
@@ -93,23 +94,25 @@ async function classifySome(
   const { tally, spool } = sorting;
   const keyed = rows.flatMap((row) => {
     try {
-      return { row, key: keyFor(sorting, row) };
+      return { row, id: idFor(sorting, row) };
     } catch (thrown) {
       table.problems.note(row.number, thrown, row.rejected);
       return [];
     }
   });
-  const imported = await sorting.findImported(keyed.map(({ key }) => key));
-  const recorded = await sorting.findRecorded(rows.flatMap(({ values }) => values.reference ?? []));
+  // An export gives work that was recorded in the app its own id as its reference.
+  const stored = await sorting.find(
+    keyed.flatMap(({ row, id }) => (row.values.reference ? [id, row.values.reference] : id)),
+  );
 
-  for (const { row, key } of keyed) {
-    if (recorded.has(row.values.reference ?? '')) {
+  for (const { row, id } of keyed) {
+    if (stored.has(row.values.reference ?? '')) {
       remark(sorting, 'Histories recorded in the app, which an import never changes');
       tally.unchanged += 1;
       continue;
     }
     try {
-      const before = imported.get(key);
+      const before = stored.get(id);
       const { siteId, work } = workFrom(sorting, row.values, before);
       const outcome = !before
         ? 'added'
@@ -118,7 +121,7 @@ async function classifySome(
           : 'updated';
       tally[outcome] += 1;
       if (outcome !== 'unchanged' && table.problems.count === 0)
-        spool.add({ siteId, key, work, replaces: before?.record.id });
+        spool.add({ siteId, work: { id, ...work }, replacesOn: before?.record.assetId });
     } catch (thrown) {
       table.problems.note(row.number, thrown, row.rejected);
     }

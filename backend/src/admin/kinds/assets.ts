@@ -82,7 +82,7 @@ export const assets: Kind<typeof columns> = {
       const stored = before?.record;
       const id = idOf(given.code);
       const siteId = siteFor(plan, given.site, before?.siteId);
-      if (before && before.siteId !== siteId && (await plan.hasUnder(before.siteId, id, workEntities)))
+      if (before && before.siteId !== siteId && (await plan.hasUnder(id, workEntities)))
         refuseMove(plan, before.siteId, 'work or meters');
 
       const status = given.status ?? stored?.status ?? 'active';

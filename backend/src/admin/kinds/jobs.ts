@@ -12,13 +12,14 @@ import {
   type WorkOrder,
 } from '@millwright/domain';
 
+import type { Account } from '../../accounts/accounts';
 import { quoted, reject } from '../cells/cell-problem';
 import { always, code, date, list, text, wholeNumber, whenNew } from '../cells/columns';
 import { instantOf, writtenDateOf } from '../cells/dates';
 import { keyOf } from '../cells/text';
 import type { Catalogue } from '../import/catalogue';
 import { importLimits } from '../import/limits';
-import type { Account, Kind } from './kind';
+import type { Kind } from './kind';
 import { atChosenSite, eachRow, optional, remark, required, save } from './rows';
 import { sopCodeOf, sopCopies } from './sop-copies';
 
@@ -54,6 +55,7 @@ export const jobs: Kind<typeof columns> = {
   columns,
   rowLimit: importLimits.rows,
   reads: ['asset', 'sop', 'user', 'workOrder'],
+  jobNumbers: (rows) => rows.map(({ values }) => values.number),
 
   async apply(rows, plan) {
     const { catalogue, now } = plan;

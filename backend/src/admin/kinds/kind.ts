@@ -1,5 +1,6 @@
 import type { Entity, Instant, Site } from '@millwright/domain';
 
+import type { Account } from '../../accounts/accounts';
 import type { Columns, Values } from '../cells/columns';
 import type { Catalogue } from '../import/catalogue';
 import type { Problems } from '../import/problems';
@@ -15,12 +16,6 @@ export interface Tally {
 
 export const newTally = (): Tally => ({ tally: { added: 0, updated: 0, unchanged: 0 }, remarks: new Map() });
 
-export interface Account {
-  email: string;
-  userId: string;
-  siteId: string;
-}
-
 /** What an import or export of a kind can read. */
 export interface Holdings {
   catalogue: Catalogue;
@@ -35,8 +30,8 @@ export interface Plan extends Holdings, Tally {
   problems: Problems;
   changedAccounts: Account[];
   /** Whether records of these entities hang under this one. */
-  hasUnder(siteId: string, parentId: string, entities: readonly Entity[]): Promise<boolean>;
-  hasReadings(siteId: string, meterId: string): Promise<boolean>;
+  hasUnder(parentId: string, entities: readonly Entity[]): Promise<boolean>;
+  hasReadings(meterId: string): Promise<boolean>;
 }
 
 export interface KindDescription<C extends Columns = Columns> {
@@ -50,6 +45,8 @@ export interface KindDescription<C extends Columns = Columns> {
 export interface Kind<C extends Columns = Columns> extends KindDescription<C> {
   /** Besides sites. */
   reads: readonly Entity[];
+  /** The jobs that these rows name, since those long closed are not read with the rest. */
+  jobNumbers?(rows: readonly Row<C>[]): string[];
   apply(rows: readonly Row<C>[], plan: Plan): Promise<void>;
   exported(holdings: Holdings): { siteId?: string; values: Values<C> }[];
 }

@@ -71,7 +71,7 @@ export const meters: Kind<typeof columns> = {
       const assetCode =
         given.asset ?? (before && catalogue.get(before.siteId, 'asset', before.record.assetId)?.code);
       const { siteId, record: asset } = atChosenSite(plan, 'asset', required(assetCode, 'asset'));
-      const wasRead = before !== undefined && (await plan.hasReadings(before.siteId, before.record.id));
+      const wasRead = before !== undefined && (await plan.hasReadings(before.record.id));
       if (wasRead && asset.id !== stored?.assetId) reject('the meter has readings on another asset', 'asset');
 
       const { timeZone } = catalogue.site(siteId);

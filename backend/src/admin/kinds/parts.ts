@@ -39,7 +39,7 @@ export const parts: Kind<typeof columns> = {
       const stored = before?.record;
       const id = stored?.id ?? randomUUID();
       const siteId = siteFor(plan, given.site, before?.siteId);
-      if (before && before.siteId !== siteId && (await plan.hasUnder(before.siteId, id, ['stockLevel'])))
+      if (before && before.siteId !== siteId && (await plan.hasUnder(id, ['stockLevel'])))
         refuseMove(plan, before.siteId, 'stock records');
       const record = {
         id,

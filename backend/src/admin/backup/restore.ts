@@ -1,0 +1,68 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+
+import { sql } from 'kysely';
+
+import { bulkInsert } from '../../db/bulk';
+import { schemaVersion } from '../../db/migrate';
+import { renewEpoch } from '../../db/organisation';
+import type { Store } from '../../db/store';
+import { type Db, tableNames, type Tables } from '../../db/tables';
+import { quoted } from '../cells/cell-problem';
+import { flushFolder, writeWhole } from '../write-whole';
+import { readArchive } from './archive';
+
+async function claimEmptyStore(store: Store, db: Db): Promise<void> {
+  // Writing first makes a second restore wait, and then find the store full.
+  await renewEpoch(db);
+  if (await db.selectFrom('sites').select('id').limit(1).executeTakeFirst())
+    throw new Error('The store is not empty. Restore into a new MILLWRIGHT_DATA folder, or a new database.');
+  for (const table of tableNames) await db.deleteFrom(table).execute();
+  // Copying the attachments leaves the transaction idle for as long as it takes.
+  if (store.engine === 'postgres') await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
+}
+
+/** One transaction, which commits only once every file is on disk and the archive has proved whole. */
+export async function restore(store: Store, path: string): Promise<{ attachments: number }> {
+  const inserts = new Map(tableNames.map((table) => [table as string, bulkInsert(table)]));
+  const created: string[] = [];
+  let attachments = 0;
+
+  async function load(db: Db, name: string, content: AsyncIterable<Buffer>): Promise<void> {
+    const insert = inserts.get(/^records\/(\w+)\/\d+\.json$/.exec(name)?.[1] ?? '');
+    if (insert) return insert(db, (await json(content)) as Tables[keyof Tables][]);
+    const [, stored] = /^attachments\/(\w+\/\w+)$/.exec(name) ?? [];
+    if (!stored) throw new Error(`${path} holds ${quoted(name)}, which is no part of a backup.`);
+    const target = join(store.attachmentsDir, stored);
+    // A file that is there already belongs to the volume, and stays if the restore fails.
+    if (!existsSync(target)) created.push(target);
+    attachments += 1;
+    await mkdir(dirname(target), { recursive: true, mode: 0o700 });
+    await writeWhole(target, (file) => pipeline(content, file));
+  }
+
+  try {
+    await store.db.transaction().execute(async (db) => {
+      await claimEmptyStore(store, db);
+      await readArchive(path, {
+        manifest(manifest) {
+          if (manifest.schemaVersion !== schemaVersion)
+            throw new Error(
+              `${path} was made by another version of Millwright. Restore it with that one, then upgrade.`,
+            );
+        },
+        entry: ({ name, content }) => load(db, name, content),
+      });
+      await flushFolder(store.attachmentsDir);
+      await renewEpoch(db);
+    });
+  } catch (error) {
+    for (const file of created) await rm(file, { force: true });
+    throw error;
+  }
+  if (store.engine === 'postgres') await sql`analyze`.execute(store.db);
+  return { attachments };
+}

@@ -1,0 +1,27 @@
+import { createInterface } from 'node:readline';
+
+import { read } from 'read';
+
+import { findAccounts, setPassword } from '../../accounts/accounts';
+import { withStore } from '../settings';
+
+async function askTwice(): Promise<string> {
+  const ask = (prompt: string): Promise<string> =>
+    read({ prompt, silent: true, replace: '*', output: process.stderr });
+  const password = await ask('New password: ');
+  if (password !== (await ask('Again: '))) throw new Error('The two passwords differ. Nothing was changed.');
+  return password;
+}
+
+async function firstLineOfInput(): Promise<string> {
+  for await (const line of createInterface({ input: process.stdin })) return line;
+  throw new Error('Standard input holds no password.');
+}
+
+export const runPassword = (email: string): Promise<void> =>
+  withStore(async (store) => {
+    if ((await findAccounts(store.db, [email])).size === 0)
+      throw new Error(`No user has the e-mail address ${email}. Import them first.`);
+    await setPassword(store, email, await (process.stdin.isTTY ? askTwice() : firstLineOfInput()));
+    console.log(`Set the password of ${email}, and ended their sign-ins.`);
+  });

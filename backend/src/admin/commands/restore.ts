@@ -1,0 +1,8 @@
+import { restore } from '../backup/restore';
+import { counted } from '../import/problems';
+import { withStore } from '../settings';
+
+export async function runRestore(path: string): Promise<void> {
+  const { attachments } = await withStore((store) => restore(store, path));
+  console.log(`Restored all records and ${counted(attachments, 'attachment')} from ${path}.`);
+}
