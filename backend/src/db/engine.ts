@@ -1,0 +1,17 @@
+import type { Db } from './tables';
+
+/** Hears of a write to a site or, with no id, that any site may have changed. */
+export type ChangeListener = (siteId?: string) => void;
+
+/** All that differs between SQLite and PostgreSQL. Every other query is the same on both. */
+export interface Engine {
+  name: 'sqlite' | 'postgres';
+  db: Db;
+  /** The column type for text that sorts byte by byte. */
+  textType: string;
+  /** Statements that open a transaction which no other migrating process can share. */
+  beginMigration: string[];
+  tellOtherProcesses(siteId: string): Promise<void>;
+  /** Returns the function that stops it. */
+  watchOtherProcesses(listener: ChangeListener): () => Promise<void>;
+}

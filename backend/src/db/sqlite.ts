@@ -1,0 +1,44 @@
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import type { Engine } from './engine';
+
+const busyTimeoutMs = 15_000;
+const watchEveryMs = 100;
+const cachedSqlCharacters = 200_000;
+
+export function openSqlite(file: string): Engine {
+  const database = new Database(file, { timeout: busyTimeoutMs });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+
+  // Kysely prepares every query anew, which costs more than running most of them.
+  const statements = new LRUCache<string, Database.Statement>({
+    maxSize: cachedSqlCharacters,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  const dialect = new SqliteDialect({
+    database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+  });
+
+  return {
+    name: 'sqlite',
+    db: new Kysely({ dialect }),
+    textType: 'text',
+    beginMigration: ['begin immediate'],
+    tellOtherProcesses: async () => {},
+    watchOtherProcesses(listener) {
+      const dataVersion = database.prepare('pragma data_version').pluck();
+      let seen = dataVersion.get();
+      const timer = setInterval(() => {
+        const current = dataVersion.get();
+        if (current !== seen) listener();
+        seen = current;
+      }, watchEveryMs).unref();
+      return async () => clearInterval(timer);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import {
+  type Entity,
+  type Instant,
+  later,
+  leavesDevicesAt,
+  lookupKey,
+  type RecordOf,
+  type Write,
+} from '@millwright/domain';
+
+import { bulkInsert } from '../db/bulk';
+import type { RecordRow } from '../db/tables';
+
+/** The form in which codes and job numbers are compared. */
+export const naturalKey = (key: string): string => key.trim().toLowerCase();
+
+function naturalKeyOf({ entity, record }: Write): string | null {
+  // Each site has its own copy of an SOP, under the same code.
+  if (!record || entity === 'sop') return null;
+  const key = entity === 'workOrder' ? record.number : 'code' in record ? record.code : undefined;
+  return key === undefined ? null : naturalKey(key);
+}
+
+export const parseRecord = <E extends Entity>(data: string): RecordOf<E> => JSON.parse(data) as RecordOf<E>;
+
+export function recordRow(siteId: string, write: Write, version: number, keepUntil: Instant): RecordRow {
+  const { entity, id, record } = write;
+  const leavesAt = record && leavesDevicesAt(entity, record);
+  return {
+    site_id: siteId,
+    entity,
+    id,
+    version,
+    state: entity === 'upload' ? 'private' : record ? 'live' : 'gone',
+    parent_key: (record && lookupKey('parent', entity, record)) ?? null,
+    group_key: (record && lookupKey('group', entity, record)) ?? null,
+    natural_key: naturalKeyOf(write),
+    leaves_at: leavesAt ? later(leavesAt, keepUntil) : null,
+    data: record ? JSON.stringify(record) : null,
+  };
+}
+
+export const upsertRecords = bulkInsert('records', ['id', 'entity', 'site_id']);

@@ -1,0 +1,34 @@
+import type { ServerResponse } from 'node:http';
+
+import type { Session } from '../accounts/sessions';
+
+/** A device this far behind is cut off. It pulls when it reconnects. */
+const unsentBytesAllowed = 256 * 1024;
+
+export const eventFrame = (event: 'nudge' | 'heartbeat', json: string): Buffer =>
+  Buffer.from(`event: ${event}\ndata: ${json}\n\n`);
+
+/** One device's open `GET /events`. */
+export class EventStream {
+  /** Until its first nudge, it gets no records. */
+  greeted = false;
+
+  constructor(
+    readonly session: Session,
+    private readonly response: ServerResponse,
+  ) {}
+
+  send(frame: Buffer): void {
+    if (this.response.writableLength > unsentBytesAllowed) this.response.destroy();
+    else if (!this.response.writableEnded) this.response.write(frame);
+  }
+
+  end(): void {
+    this.response.end();
+  }
+
+  onClose(listener: () => void): void {
+    if (this.response.closed) listener();
+    else this.response.once('close', listener);
+  }
+}
