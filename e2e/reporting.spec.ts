@@ -66,6 +66,7 @@ test('acceptance check 7: a request with two photos shows as submitted, with bot
   await page.getByRole('searchbox').fill('feed');
   await page.getByRole('button', { name: /P-101 Feed pump/ }).click();
   await page.getByLabel('Description').fill('Water on the floor');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose photos' }).click();
   await (await chooser).setFiles([photoFile(), photoFile()]);

@@ -12,6 +12,7 @@ import { Text } from '@/src/components/text';
 import { useDraftForm } from '@/src/data/use-draft-form';
 import { useSubmit } from '@/src/data/use-submit';
 import { uuid } from '@/src/device/uuid';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { blankChecklist, checklistKey, checklistSchema } from './checklist';
 
@@ -87,7 +88,7 @@ export function ChecklistForm({ asset, sop }: { asset: Asset; sop: Sop }): React
       <SignButton
         label={t('form.submit')}
         reason={t('form.reason', { asset: assetLabel(asset) })}
-        validate={async () => (await form.trigger()) && check(inspection(uuid()))}
+        validate={async () => (await passesSchema(form)) && check(inspection(uuid()))}
         onSigned={save}
       />
     </>

@@ -25,6 +25,7 @@ import { useSubmit } from '@/src/data/use-submit';
 import { DateTimeInput } from '@/src/device/date-time-input';
 import { uuid } from '@/src/device/uuid';
 import { requiredText, typedReading } from '@/src/features/forms/typed-fields';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { i18n } from '@/src/i18n';
 import { hasBeenRead } from './has-been-read';
@@ -78,8 +79,7 @@ export function ReadingForm({
   }
 
   async function validate(): Promise<boolean> {
-    if (!(await form.trigger(undefined, { shouldFocus: true })) || !(await check(reading(uuid()))))
-      return false;
+    if (!(await passesSchema(form)) || !(await check(reading(uuid())))) return false;
     const { value } = schema.parse(form.getValues());
     if (reset.value || !isLargeJump(meter, value)) return true;
     const right = await new Promise<boolean>((answer) => setQuestion({ value, answer }));

@@ -20,6 +20,7 @@ import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { useFileStore } from '@/src/features/attachments/use-file-store';
 import { PriorityChoice } from '@/src/features/forms/priority-choice';
 import { requiredText } from '@/src/features/forms/typed-fields';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { i18n } from '@/src/i18n';
 
@@ -112,9 +113,7 @@ export function RequestFormScreen({
       <SignButton
         label={t('form.submit')}
         reason={t('form.reason')}
-        validate={async () =>
-          (await form.trigger(undefined, { shouldFocus: true })) && check(request(uuid()))
-        }
+        validate={async () => (await passesSchema(form)) && check(request(uuid()))}
         onSigned={save}
       />
     </Screen>

@@ -41,5 +41,5 @@ export function AssetActions({ asset }: { asset: Asset }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: 6 },
   // Slim enough for three to share one line at 320 dp.
-  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

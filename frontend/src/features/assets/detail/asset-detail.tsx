@@ -84,7 +84,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactElement {
     hasParent: Boolean(parent),
   };
   const inService = asset.status !== 'retired';
-  const offerFix = inService && Boolean(search.filter.q || search.filter.only || search.filter.partId);
+  const offerFix = inService && Boolean(search.filter.q);
 
   function renderItem(item: TimelineItem): ReactElement {
     if (item.type === 'month') return <MonthHeading month={item.month} />;
