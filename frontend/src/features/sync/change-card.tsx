@@ -68,9 +68,8 @@ export function ChangeCard({ change, onFix, onDiscard }: ChangeCardProps): React
         </Text>
         <StatusPill label={t(`delivery.${delivery}`)} tone={deliveryTones[delivery]} />
       </Inline>
-      <Text variant="caption">
-        {[place, format.dateTime(change.at), t('attempts', { count: attempts })].filter(Boolean).join(' · ')}
-      </Text>
+      {place ? <Text variant="caption">{place}</Text> : null}
+      <Text variant="caption">{`${format.dateTime(change.at)} · ${t('attempts', { count: attempts })}`}</Text>
       {awaited && (
         <Text tone="amber">
           {t('heldBehind', { change: describeChange(awaited, engine.records, format) })}
