@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Store } from './db/store';
@@ -26,7 +26,7 @@ export interface ServerOptions {
   /** The folder of the web build. Without it, only the API is served. */
   webRoot?: string;
   /** The proxies whose X-Forwarded-For is believed. */
-  trustProxy?: FastifyServerOptions['trustProxy'];
+  trustProxy?: boolean | string;
   logLevel?: 'silent' | 'warn' | 'info';
   /** Adds routes or hooks ahead of the server's own. Its routes need no sign-in. */
   extend?: (app: FastifyInstance) => unknown;

@@ -1,0 +1,27 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
+/** The server in a process of its own, which can be killed. */
+export async function startInstance({
+  dataDir,
+  databaseUrl = '',
+}: {
+  dataDir: string;
+  databaseUrl?: string;
+}) {
+  const child = fork(new URL('instance-main.ts', import.meta.url), [dataDir, databaseUrl], {
+    execArgv: ['--import', 'tsx'],
+  });
+  const exited = once(child, 'exit');
+  const [apiUrl] = await Promise.race([
+    once(child, 'message'),
+    exited.then(() => Promise.reject(new Error('The server did not start.'))),
+  ]);
+  return {
+    apiUrl: apiUrl as string,
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
+    },
+  };
+}
