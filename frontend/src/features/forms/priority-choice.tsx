@@ -8,7 +8,7 @@ import { i18n } from '@/src/i18n';
 
 const priorities = [1, 2, 3, 4] as const satisfies Priority[];
 
-export const priorityLabel = (priority: Priority): string => i18n.t(`work:form.priorities.${priority}`);
+export const priorityLabel = (priority: Priority): string => i18n.t(`work:form.priorities.p${priority}`);
 
 export function PriorityChoice<Values extends FieldValues, Output = Values>(
   binding: FormBinding<Values, Output>,

@@ -1,16 +1,10 @@
-import {
-  awaitsAuthor,
-  byUrgency,
-  isOutstanding,
-  toInstant,
-  type WorkHistory,
-  type WorkOrder,
-} from '@millwright/domain';
+import { awaitsAuthor, byUrgency, isOutstanding, type WorkHistory, type WorkOrder } from '@millwright/domain';
 import { useCallback, useMemo } from 'react';
+import { useEngine } from '@/src/data/use-engine';
 import { useMe } from '@/src/data/use-me';
 import { useAll } from '@/src/data/use-records';
+import { useNow } from '@/src/hooks/use-now';
 import { useSearch } from '@/src/hooks/use-search';
-import { useEngine } from '@/src/data/use-engine';
 import { dueLimit, type WorkFilter } from './work-filters';
 
 export type MyWork = WorkOrder | WorkHistory;
@@ -21,21 +15,20 @@ export const isJob = (work: MyWork): work is WorkOrder => 'assigneeIds' in work;
 export function useMyWork(query: string, filter: WorkFilter): { total: number; shown: readonly MyWork[] } {
   const { user, site } = useMe();
   const { records } = useEngine();
+  const now = useNow();
   const jobs = useAll('workOrder');
   const histories = useAll('workHistory');
 
   const all = useMemo<MyWork[]>(
     () => [
       ...histories.filter((history) => history.status === 'rejected' && awaitsAuthor(history, user.id)),
-      ...jobs
-        .filter((job) => isOutstanding(job) && job.assigneeIds.includes(user.id))
-        .sort(byUrgency(toInstant(Date.now()))),
+      ...jobs.filter((job) => isOutstanding(job) && job.assigneeIds.includes(user.id)).sort(byUrgency(now)),
     ],
-    [jobs, histories, user.id],
+    [jobs, histories, user.id, now],
   );
 
   const filtered = useMemo(() => {
-    const limit = dueLimit(filter, toInstant(Date.now()), site.timeZone);
+    const limit = dueLimit(filter, now, site.timeZone);
     return all.filter((work) => {
       const status = isJob(work) ? work.status : 'in_progress';
       return (
@@ -43,7 +36,7 @@ export function useMyWork(query: string, filter: WorkFilter): { total: number; s
         (!limit || (isJob(work) && work.dueAt <= limit))
       );
     });
-  }, [all, filter, site.timeZone]);
+  }, [all, filter, site.timeZone, now]);
 
   const wordsOf = useCallback(
     ({ number, description, assetId }: MyWork) => {

@@ -1,4 +1,4 @@
-import { availableOf, type Decimal, figuresOf, type Part, toInstant } from '@millwright/domain';
+import { availableOf, type Decimal, figuresOf, type Part } from '@millwright/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/src/components/chip';
@@ -6,6 +6,7 @@ import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
 import { useList, useRecord, useSelect } from '@/src/data/use-records';
 import { uuid } from '@/src/device/uuid';
+import { useNow } from '@/src/hooks/use-now';
 import { addPartLine, removePartLine } from './part-intents';
 import { fullestStore } from './stock-choice';
 import { submitTap } from './submit-tap';
@@ -16,12 +17,13 @@ const mostSuggested = 3;
 /** The parts named by `preferredIds`, and then those used most often on the asset. */
 export function useSuggestedParts(assetId: string | undefined, preferredIds: readonly string[]): Part[] {
   const { timeZone } = useMe().site;
+  const now = useNow();
   const summary = useRecord('assetSummary', assetId);
   const histories = useList('workHistory', 'parent', assetId);
   const ids = useMemo(() => {
-    const { parts } = figuresOf([summary], histories, toInstant(Date.now()), timeZone);
+    const { parts } = figuresOf([summary], histories, now, timeZone);
     return [...new Set([...preferredIds, ...parts.slice(0, mostSuggested).map(({ partId }) => partId)])];
-  }, [summary, histories, timeZone, preferredIds]);
+  }, [summary, histories, now, timeZone, preferredIds]);
   return useSelect((records) => ids.flatMap((id) => records.get('part', id) ?? []), [ids]);
 }
 

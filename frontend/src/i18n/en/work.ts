@@ -10,7 +10,7 @@ export const work = {
     minutes: 'Enter whole minutes from {{min, number}} to {{max, number}}.',
     tooLong: 'Use at most {{max, number}} characters.',
     priority: 'Priority',
-    priorities: { 1: 'P1 Urgent', 2: 'P2 High', 3: 'P3 Normal', 4: 'P4 Low' },
+    priorities: { p1: 'P1 Urgent', p2: 'P2 High', p3: 'P3 Normal', p4: 'P4 Low' },
   },
   tasks: {
     title: 'Tasks',
