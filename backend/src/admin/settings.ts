@@ -5,11 +5,8 @@ import { openStore, type Store } from '../db/store';
 
 export const dataDir = (): string => resolve(process.env.MILLWRIGHT_DATA || join(homedir(), '.millwright'));
 
-/** How many proxies stand in front of the server, or their addresses. */
-export function trustedProxies(): number | string | undefined {
-  const setting = process.env.MILLWRIGHT_TRUST_PROXY || undefined;
-  return setting && /^\d+$/.test(setting) ? Number(setting) : setting;
-}
+/** The addresses of the proxies whose word is taken for a client's address. */
+export const trustedProxies = (): string | undefined => process.env.MILLWRIGHT_TRUST_PROXY || undefined;
 
 export async function withStore<T>(work: (store: Store) => Promise<T>): Promise<T> {
   const store = await openStore({ dataDir: dataDir(), databaseUrl: process.env.DATABASE_URL || undefined });

@@ -36,6 +36,7 @@ describe('dates', () => {
   test('a time with no offset is on the clock of the site', () => {
     expect(inLondon('4/6/16 14:00', 'mdy')).toBe('2016-04-06T13:00:00.000Z');
     expect(inLondon('04.06.2016 2:00:05 pm', 'dmy')).toBe('2016-06-04T13:00:05.000Z');
+    expect(inLondon('2027-10-31 02:30')).toBe('2027-10-31T02:30:00.000Z');
     expect(inLondon('01/01/2027')).toBe('2027-01-01T00:00:00.000Z');
   });
 

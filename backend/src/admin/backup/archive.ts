@@ -80,7 +80,7 @@ export async function readArchive(
           );
         visit.manifest(manifest);
       } else if (name === 'end.json') expected = ((await json(content)) as { entries: number }).entries + 1;
-      else await visit.entry({ name, content });
+      else await visit.entry({ name, content: content as AsyncIterable<Buffer> });
       entries += 1;
     }
   } catch (error) {

@@ -11,11 +11,18 @@ const insertTimeline = bulkInsert('timeline');
 const idsPerTidy = 2000;
 /** SQLite's waiting writers look again every 100 ms at most, so they find a gap of this length. */
 const gapMs = 110;
-const longestRunMs = 500;
+/** Rows land all over two indexes, so each step rewrites many pages. Only the last step has to reach the disk. */
+const sqliteWhileStaging = [
+  'synchronous = normal',
+  'wal_autocheckpoint = 30000',
+  'cache_size = -32000',
+  'temp_store = memory',
+];
+const sqliteAsUsual = ['synchronous = full', 'wal_autocheckpoint = 1000'];
 
 /** The rows of one history import. They are written in short transactions, and hidden until published. */
 export class Batch {
-  private runningSince = Date.now();
+  private freeSince = 0;
 
   private constructor(
     private readonly store: Store,
@@ -30,7 +37,7 @@ export class Batch {
     const token = randomUUID();
     const claim = db.updateTable('organisation').set({ staging_by: token }).returning('published_batch');
     const batch = new Batch(store, (await claim.executeTakeFirstOrThrow()).published_batch + 1, token);
-    if (store.engine === 'sqlite') await sql`pragma cache_size = -48000`.execute(db);
+    await batch.setPragmas(sqliteWhileStaging);
     if (staging_by) await batch.tidyAll();
     return batch;
   }
@@ -47,6 +54,10 @@ export class Batch {
       );
       await this.requireClaim(db);
     });
+  }
+
+  async finishStaging(): Promise<void> {
+    await this.setPragmas(sqliteAsUsual);
   }
 
   /** Shows every row once `db`'s transaction commits. */
@@ -105,9 +116,14 @@ export class Batch {
   }
 
   private async briefly(work: (db: Db) => Promise<void>): Promise<void> {
+    const waitMs = this.freeSince + gapMs - Date.now();
+    if (this.store.engine === 'sqlite' && waitMs > 0) await pause(waitMs);
     await this.store.db.transaction().execute(work);
-    if (this.store.engine !== 'sqlite' || Date.now() - this.runningSince < longestRunMs) return;
-    await pause(gapMs);
-    this.runningSince = Date.now();
+    this.freeSince = Date.now();
+  }
+
+  private async setPragmas(pragmas: readonly string[]): Promise<void> {
+    if (this.store.engine !== 'sqlite') return;
+    for (const pragma of pragmas) await sql.raw(`pragma ${pragma}`).execute(this.store.db);
   }
 }

@@ -119,6 +119,7 @@ export async function importHistories(
       catalogue,
       progressOf('Written', added + updated, options.say),
     );
+    await batch.finishStaging();
     if (store.engine === 'postgres' && added + updated > rowsPerStep)
       await sql`analyze timeline`.execute(store.db);
     if (summaries.size > 0) await publish(store, batch, snapshot, summaries);

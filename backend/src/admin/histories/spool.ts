@@ -12,7 +12,7 @@ export interface SpooledHistory {
 export class Spool {
   private readonly db = new Database('').exec(`
     pragma journal_mode = off;
-    pragma cache_size = -16000;
+    pragma cache_size = -8000;
     create table seen (key text primary key, first_row integer, times integer) without rowid;
     create table history (asset_id text, completed_at text, replaced_id text, data text);
     begin`);
