@@ -42,9 +42,13 @@ async function hasRecords(
 
 async function writePlan({ write }: SitesLock, { catalogue, changedAccounts }: Plan): Promise<void> {
   const changes = catalogue.changes();
-  // Removals go first, so that a record which moves has given up its code.
-  for (const removing of [true, false]) {
-    const some = changes.filter((change) => !change.write.record === removing);
+  const accountSlots = new Set(changedAccounts.map(({ siteId, userId }) => `${siteId} ${userId}`));
+  // A record that moves must give up its code first, and a user's account must move before
+  // the copy that they leave behind is made inactive, or that would end their sign-ins.
+  const stepOf = ({ siteId, write: { id, record } }: (typeof changes)[number]): number =>
+    !record ? 0 : accountSlots.has(`${siteId} ${id}`) ? 1 : 2;
+  for (const step of [0, 1, 2]) {
+    const some = changes.filter((change) => stepOf(change) === step);
     for (const siteId of new Set(some.map((change) => change.siteId))) {
       const accounts = changedAccounts.filter((account) => account.siteId === siteId);
       const writes = some.filter((change) => change.siteId === siteId).map((change) => change.write);
