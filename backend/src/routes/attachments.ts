@@ -5,7 +5,7 @@ import { unescape } from 'node:querystring';
 import multipart from '@fastify/multipart';
 import { limits, mayOpenUpload } from '@millwright/domain';
 import { fields, uploadResponse } from '@millwright/domain/schemas';
-import contentDisposition from 'content-disposition';
+import { create as contentDisposition } from 'content-disposition';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
