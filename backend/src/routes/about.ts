@@ -2,8 +2,10 @@ import swagger from '@fastify/swagger';
 import { errorResponse, healthResponse } from '@millwright/domain/schemas';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Api } from '../http/api';
+
+const { version } = manifest;
 
 /** Register first: the OpenAPI document lists the routes added after it. */
 export async function aboutRoutes(api: Api): Promise<void> {

@@ -89,7 +89,6 @@ export async function startStandIn({ webRoot, records = [] }: { webRoot?: string
     write: (siteId: string, writes: Write[]) => seed(store, siteId, writes),
     push: async (userId: string, ...changes: unknown[]) =>
       (await (await request(userId, 'POST', '/sync', { changes })).json()) as PushResponse,
-    // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each caller knows its route's shape
     get: async <Body = any>(userId: string, path: string) =>
       (await (await request(userId, 'GET', path)).json()) as Body,
 
