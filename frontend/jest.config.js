@@ -15,9 +15,9 @@ const hardware = {
   'expo-sharing': 'sharing',
 };
 
+// Jest fakes everything when nothing is left to fake, so `hrtime`, which the app never reads, is left out.
 const everyTimer = [
   'Date',
-  'hrtime',
   'nextTick',
   'performance',
   'queueMicrotask',
@@ -69,4 +69,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // An app is never shut down, so its libraries leave timers running.
+  forceExit: true,
+};

@@ -5,6 +5,12 @@ import '../hardware/nfc-radio';
 // Without this mock, Reanimated fails to load and the bottom sheet crashes.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// The preset's own answer is Expo Go, which has no NFC.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
+
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // A phone has React Native's versions of these, not Node's.
