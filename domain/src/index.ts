@@ -13,6 +13,7 @@ export * from './changes/apply';
 export type { Change, ChangeEnvelope, ChangeName, Intent, Payload } from './changes/change';
 export type { Actor } from './changes/context';
 export { type Refusal, type RefusalCode, refusalMessages, refusalOf } from './changes/refusal';
+export * from './histories/attempt';
 export * from './histories/cost';
 export * from './histories/detail';
 export * from './histories/imported';

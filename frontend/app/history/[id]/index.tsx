@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '@/src/features/histories/history-screen';
+
+export default function HistoryRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <HistoryScreen key={id} id={id} />;
+}

@@ -1,0 +1,53 @@
+import {
+  historyOfPerson,
+  signatureStands,
+  type Asset,
+  type WorkHistory,
+  type WorkOrder,
+} from '@millwright/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/button';
+import { EmptyState } from '@/src/components/empty-state';
+import { Loading } from '@/src/components/loading';
+import { Screen } from '@/src/components/screen';
+import { useMe } from '@/src/data/use-me';
+import { useReady, useRecord, useSelect } from '@/src/data/use-records';
+
+export interface StepProps {
+  job: WorkOrder;
+  asset: Asset;
+  /** The history that holds this user's work on the job, once there is one. */
+  history?: WorkHistory;
+  /** This user's signature stands on it, so they have nothing left to complete. */
+  signed: boolean;
+}
+
+/** Finds the route's job for a step of completing it. */
+export function JobGate({ step: Step }: { step: ComponentType<StepProps> }): ReactElement {
+  const { t } = useTranslation('completion');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { user } = useMe();
+  const ready = useReady('workOrder', 'asset', 'task', 'timeEntry', 'timer', 'partLine', 'workHistory');
+  const job = useRecord('workOrder', id);
+  const asset = useRecord('asset', job?.assetId);
+  const history = useSelect((records) => job && historyOfPerson(records, job, user.id), [job, user.id]);
+
+  if (ready && job && asset)
+    return <Step {...{ job, asset, history }} signed={history ? signatureStands(history, user.id) : false} />;
+  return (
+    <Screen title={t('job')}>
+      {ready ? (
+        <EmptyState
+          icon="help"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={<Button label={t('backToWork')} onPress={() => router.dismissTo('/work')} />}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
