@@ -134,7 +134,7 @@ test('acceptance check 2: another asset’s tag is "Wrong asset", and the job st
   expect((await histories(server))[0]?.flags).toEqual(['typed_tag', 'no_time']);
 });
 
-test('acceptance check 3: a cancelled fingerprint saves nothing, and the draft outlives every kill', async ({
+test('acceptance check 3: a cancelled fingerprint saves nothing, and the draft outlives a restart', async ({
   phone,
   server,
 }) => {
@@ -200,6 +200,7 @@ test('a reader’s scan lasts 10 minutes; a PIN signs; a down asset needs its do
   await screens.button('Scan the asset').click();
   await erin.typeTag('tag-pump');
 
+  await expect(screens.part('review-figures')).toContainText('DowntimeNot chosen');
   await screens.button('Sign and complete').click();
   await expect(page.getByRole('alert')).toContainText(/downtime/i);
   await erin.screenshot('review-tablet');

@@ -87,6 +87,7 @@ test('acceptance check 10: two half hours at 40 and a 10.00 part cost 50.00, on 
 
   await screens.button('Job sheet PDF').click();
   const paper = await page.context().newPage();
+  await paper.setViewportSize({ width: 688, height: 1016 });
   await paper.setContent((await page.locator('#print-frame').getAttribute('srcdoc'))!);
   for (const words of [
     'WO-1042',

@@ -11,14 +11,15 @@ import { useList } from '@/src/data/use-records';
 import { spacing, type Tone } from '@/src/theme/tokens';
 import { timeByPerson, type CountedTime } from './crew-time';
 
-/** What the signature covers, priced as the history will be. */
-export function ReviewFigures({
-  jobId,
-  time,
-}: {
+interface ReviewFiguresProps {
   jobId: string;
   time: readonly CountedTime[];
-}): ReactElement {
+  /** Missing until a valid figure is chosen. */
+  downtimeMinutes: number | undefined;
+}
+
+/** What the signature covers, priced as the history will be. */
+export function ReviewFigures({ jobId, time, downtimeMinutes }: ReviewFiguresProps): ReactElement {
   const { t } = useTranslation('completion');
   const format = useFormat();
   const { records } = useEngine();
@@ -41,6 +42,11 @@ export function ReviewFigures({
         label={t('review.tasks')}
         value={tasks.length > 0 ? t('review.tasksDone', { done, total: tasks.length }) : t('review.noTasks')}
         tone={done < tasks.length ? 'amber' : undefined}
+      />
+      <Line
+        label={t('review.downtime')}
+        value={downtimeMinutes === undefined ? t('review.notChosen') : format.minutes(downtimeMinutes)}
+        tone={downtimeMinutes === undefined ? 'amber' : undefined}
       />
       <Line
         label={

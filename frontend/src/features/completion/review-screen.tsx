@@ -40,7 +40,8 @@ function Review(props: StepProps): ReactElement {
   const { t } = useTranslation(['completion', 'common']);
   const { user } = useMe();
   const { personName } = useFormat();
-  const { now, draft, edit, proof, texts, errors, refusal, check, complete } = useCompletion(props);
+  const { now, draft, edit, proof, texts, downtimeMinutes, errors, refusal, check, complete } =
+    useCompletion(props);
   const editor = useRecordedWork(job.id);
   const summary = useRecord('assetSummary', asset.id);
   const timer = useRecord('timer', user.id);
@@ -103,7 +104,7 @@ function Review(props: StepProps): ReactElement {
           actions={[{ label: t('review.checkTimer'), onPress: () => setCheckingTimer(true) }]}
         />
       )}
-      <ReviewFigures jobId={job.id} time={time} />
+      <ReviewFigures jobId={job.id} time={time} downtimeMinutes={downtimeMinutes} />
       {time.length === 0 && (
         <Notice tone="warning" icon="time" title={t('review.noTime')} message={t('review.noTimeHint')} />
       )}

@@ -26,6 +26,7 @@ export interface Completion {
   edit(fields: CompletionDraft): void;
   proof: Proof | undefined;
   texts: Texts;
+  downtimeMinutes: number | undefined;
   errors: Partial<Texts>;
   /** Why the rules or the device would not take it. */
   refusal?: string;
@@ -105,6 +106,7 @@ export function useCompletion({ job, asset, history }: StepProps): Completion {
 
   return {
     ...{ now, draft, proof, texts },
+    downtimeMinutes: downtime.data,
     edit: (fields) => setDraft((kept) => ({ ...kept, ...fields })),
     errors: {
       downtime: tried || texts.downtime ? downtime.error?.issues[0]?.message : undefined,

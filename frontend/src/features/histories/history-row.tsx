@@ -21,12 +21,16 @@ export function HistoryRow({ history, onPress, selected, remark }: HistoryRowPro
   const asset = useRecord('asset', history.assetId);
   const delivery = useDelivery(history.id);
   const look = useHistoryLook()(history);
+  const named = history.number ?? history.reference ?? history.supplements;
+  const name = named
+    ? historyName(wording, history)
+    : t(`kind.short.${history.imported ? 'imported' : history.type}`);
   const warning = delivery ? t(`delivery.${delivery}`) : remark;
   return (
     <Row
       {...look}
       title={history.description}
-      subtitle={dotted(historyName(wording, history), asset && assetLabel(asset))}
+      subtitle={dotted(name, asset && assetLabel(asset))}
       note={warning ?? nameOf(history.completedBy)}
       noteTone={delivery === 'refused' ? 'red' : warning ? 'amber' : undefined}
       figure={format.money(history.cost)}

@@ -93,6 +93,7 @@ export const completion = {
     longTimer: 'Your timer has run for over 12 hours',
     checkTimer: 'Check the time',
     downtime: 'Downtime',
+    notChosen: 'Not chosen',
     downtimeBy: 'entered by {{name}}',
     running: '{{asset}} is marked down. Is it running again?',
     markRunning: 'Running again',

@@ -14,6 +14,7 @@ export const histories = {
     supplement: 'Supplementary history',
     supplementTo: 'Supplement to {{number}}',
     imported: 'Imported history',
+    short: { workOrder: 'Job', direct: 'Direct', imported: 'Imported' },
   },
   delivery: { unsent: 'Not sent yet', held: 'Waiting on a refused change', refused: 'Refused by the server' },
   toCheck_one: '{{count}} point to check',
@@ -54,7 +55,7 @@ export const histories = {
   record: {
     relatedWork: 'Related work',
     cost: 'Cost',
-    costSplit: 'Labour {{labour}} · parts {{parts}}',
+    costSplit: 'Labour {{labour}}\nParts {{parts}}',
     costImported: 'One imported total',
     downtime: 'Downtime',
     extraDowntime: 'Extra downtime',
