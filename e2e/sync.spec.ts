@@ -110,6 +110,7 @@ test('after a 401, the next user of a tablet neither sees nor sends what waits',
   };
   await openJobOffline(tablet);
   await tablet.goto('/sync');
+  await expect(items(tablet)).toHaveCount(2);
   await tablet.screenshot('sync-tablet');
   await server.expireTokens('erin');
   await tablet.airplaneMode(false);
