@@ -1,13 +1,15 @@
-import { limits } from '@millwright/domain';
+import { type ChangeName, limits, type Payload, type Role } from '@millwright/domain';
 import { payloadSchemas } from '@millwright/domain/schemas';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import {
   approve,
+  change,
   complete,
   directHistory,
   logRequest,
   readMeter,
+  signature,
   tick,
   usePart,
 } from '../../domain/test/support/intents';
@@ -56,23 +58,95 @@ test.each([
   },
 );
 
-test.each([
-  [
-    'rita',
-    'forbidden',
-    [tick('job1~0'), complete(), directHistory(), usePart('issue', '1'), readMeter('950')],
+const userOf: Record<Role, string> = {
+  engineer: 'eddie',
+  supervisor: 'sam',
+  requester: 'rita',
+  storeperson: 'stan',
+};
+const roles = Object.keys(userOf) as Role[];
+const maintainers: Role[] = ['engineer', 'supervisor'];
+const supervisors: Role[] = ['supervisor'];
+const reporters: Role[] = [...maintainers, 'requester'];
+
+// These name no real record, so a role that is let through stops at "not found" and the site stays as it was.
+const id = 'absent';
+const line = { id, parentId: id };
+const span = { startAt: '2026-01-05T09:00:00.000Z', endAt: '2026-01-05T09:30:00.000Z' };
+const signed = { signature: signature() };
+const bin = { partId: id, storeId: id, qty: '1' };
+
+const roleTable: { [Name in ChangeName]: [allowed: Role[], payload: Payload<Name>] } = {
+  'user.update': [roles, { biometricEnrolled: false }],
+  'asset.update': [maintainers, { id, status: 'down' }],
+  'attachment.create': [maintainers, { ...line, storageKey: id }],
+  'attachment.delete': [maintainers, { id }],
+  'workHistory.create': [maintainers, complete({ workOrderId: id }).payload],
+  'workHistory.update': [supervisors, approve({ id, revision: 1 }).payload],
+  'inspection.create': [
+    reporters,
+    { id, assetId: id, sopId: id, answers: [{ stepIndex: 0, result: 'pass' }], ...signed },
   ],
-  ['stan', 'forbidden', [tick('job1~0'), complete(), logRequest(), readMeter('950')]],
-  ['eddie', 'forbidden', [approve({ id: history.payload.id, revision: 1 })]],
-  [
-    'hugo',
-    'not_found',
-    [tick('job1~0'), complete(), logRequest(), approve({ id: history.payload.id, revision: 1 })],
-  ],
-])('changes that are not for %s are %s', async (userId, code, changes) => {
-  expect((await server.push(userId, ...changes)).results.map(({ error }) => error?.code)).toEqual(
-    changes.map(() => code),
+  'workOrder.create': [supervisors, { id, assetId: id, description: 'Grease', ...signed }],
+  'workOrder.update': [maintainers, { id, join: true }],
+  'task.create': [maintainers, { ...line, text: 'Grease' }],
+  'task.update': [maintainers, { id, done: true }],
+  'handoverNote.create': [maintainers, { ...line, text: 'Guard is off' }],
+  'override.create': [maintainers, { workOrderId: id, reason: 'Tag is damaged' }],
+  'override.update': [supervisors, { workOrderId: id, status: 'granted', reason: 'Seen', ...signed }],
+  'meterReading.create': [maintainers, readMeter('950', { meterId: id }).payload],
+  'partLine.create': [maintainers, { ...line, ...bin, action: 'issue' }],
+  'partLine.delete': [maintainers, { id }],
+  'transaction.create': [[...maintainers, 'storeperson'], { id, ...bin, type: 'receipt', ...signed }],
+  'workRequest.create': [reporters, logRequest({ assetId: id }).payload],
+  'workRequest.update': [supervisors, { id, status: 'accepted', ...signed }],
+  'timeEntry.create': [maintainers, { ...line, ...span }],
+  'timeEntry.update': [maintainers, { id, ...span }],
+  'timeEntry.delete': [maintainers, { id }],
+  'timer.create': [maintainers, { ...line, startAt: span.startAt }],
+  'timer.delete': [maintainers, { ...line, ...span }],
+};
+
+async function outcomesOf(userId: string, ...changes: unknown[]) {
+  const { results } = await server.push(userId, ...changes);
+  return results.map(({ status, error }) => error?.code ?? status);
+}
+
+test.each(Object.keys(payloadSchemas) as ChangeName[])(
+  '%s is open to its roles and no others',
+  async (name) => {
+    expect(Object.keys(roleTable)).toContain(name);
+    const [allowed, payload] = roleTable[name];
+    for (const role of roles) {
+      const [outcome] = await outcomesOf(userOf[role], change(name, payload));
+      expect(outcome, role).toMatch(allowed.includes(role) ? /^(applied|not_found)$/ : /^forbidden$/);
+    }
+  },
+);
+
+test('an engineer may update and complete a job, but not plan it, cancel it or override its scan', async () => {
+  await server.push(
+    'sam',
+    change('workOrder.create', { id: 'bare', assetId: 'standby', description: 'Grease', ...signed }),
   );
+  const supervising = [
+    change('workOrder.update', { id: 'job2', priority: 2, ...signed }),
+    change('workOrder.update', { id: 'job2', status: 'cancelled', cancelReason: 'Duplicate', ...signed }),
+    complete({ workOrderId: 'bare', scan: undefined, overrideReason: 'Tag is damaged' }),
+  ];
+  expect(await outcomesOf('eddie', ...supervising)).toEqual(['forbidden', 'forbidden', 'forbidden']);
+  expect(await outcomesOf('sam', ...supervising)).toEqual(['applied', 'applied', 'applied']);
+});
+
+test("another site's supervisor cannot change this site's records", async () => {
+  const changes = [
+    tick('job1~0'),
+    complete(),
+    logRequest(),
+    usePart('issue', '1'),
+    approve({ id: history.payload.id, revision: 1 }),
+  ];
+  expect(await outcomesOf('hugo', ...changes)).toEqual(changes.map(() => 'not_found'));
 });
 
 test('the server leaves out what a role or site may not see', async () => {
