@@ -1,0 +1,141 @@
+import { join } from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { type CDPSession, expect, type Page } from '@playwright/test';
+
+import { filmBarcode } from './camera';
+
+export const signingPin = '4711';
+
+const smallestTarget = 48;
+
+/** One person's device. Only its hardware is faked: the camera, the fingerprint reader and the radio. */
+export class Phone {
+  private reader?: { devtools: CDPSession; authenticatorId: string };
+
+  constructor(
+    readonly page: Page,
+    private readonly cameraFile: string,
+  ) {}
+
+  async fitFingerprintReader() {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send('WebAuthn.enable');
+    const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+    this.reader = { devtools, authenticatorId };
+  }
+
+  async refuseFingerprint(refuse = true) {
+    const { devtools, authenticatorId } = this.reader!;
+    await devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: !refuse });
+  }
+
+  /** Fills in the sign-in screen, which must be showing. */
+  async signIn(email: string, password: string) {
+    await this.page.getByLabel('E-mail').fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.page.getByRole('button', { name: 'Sign in' }).click();
+  }
+
+  async answerSigningOffer(signing: 'fingerprint' | 'pin' | 'none') {
+    const { page } = this;
+    if (signing === 'pin') {
+      await page.getByLabel('Signing PIN', { exact: true }).fill(signingPin);
+      await page.getByLabel('Repeat PIN').fill(signingPin);
+    }
+    const name = { fingerprint: 'Use fingerprint', pin: 'Save PIN', none: 'Not now' }[signing];
+    await page.getByRole('button', { name }).click();
+    await page.waitForURL((url) => url.pathname !== '/sign-in');
+  }
+
+  async goto(path: string) {
+    await this.page.goto(path);
+  }
+
+  /** Call it before the camera opens. */
+  showBarcode(text?: string) {
+    filmBarcode(this.cameraFile, text);
+  }
+
+  async typeTag(text: string) {
+    const field = this.page.getByRole('textbox', { name: 'Tag code' });
+    const enterCode = this.page.getByRole('button', { name: 'Enter code' });
+    await field.or(enterCode).first().waitFor();
+    if (!(await field.isVisible())) await enterCode.click();
+    await field.fill(text);
+    await this.page.getByRole('button', { name: 'Submit' }).click();
+  }
+
+  /** Going offline first waits until the app has stored itself, as it does soon after sign-in. */
+  async airplaneMode(on = true) {
+    if (on)
+      await this.page.locator('html[data-offline-ready]').waitFor({ state: 'attached', timeout: 60_000 });
+    await this.page.context().setOffline(on);
+  }
+
+  async restart() {
+    await this.page.reload();
+  }
+
+  /** Waits until the stored queue is empty. */
+  async synced() {
+    await expect.poll(() => this.queuedKeys(), { timeout: 30_000 }).toEqual([]);
+  }
+
+  private queuedKeys() {
+    return this.page.evaluate(async () => {
+      const result = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const keys = [];
+      for (const { name } of await indexedDB.databases()) {
+        const database = await result(indexedDB.open(name!));
+        for (const store of database.objectStoreNames) {
+          keys.push(...(await result(database.transaction(store).objectStore(store).getAllKeys())));
+        }
+        database.close();
+      }
+      return keys.map(String).filter((key) => /\bqueue\b/.test(key));
+    });
+  }
+
+  async expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+    ).toEqual([]);
+
+    const controls =
+      'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+    const tooSmall = await this.page
+      .locator(controls)
+      .filter({ visible: true })
+      .evaluateAll(
+        (elements, least) =>
+          elements
+            .filter((element) => !element.closest('[aria-hidden=true], [inert]'))
+            .map((element) => ({ element, box: element.getBoundingClientRect() }))
+            .filter(({ box }) => Math.round(Math.min(box.width, box.height)) < least)
+            .map(
+              ({ element, box }) =>
+                `${element.ariaLabel ?? element.textContent}: ${box.width} × ${box.height}`,
+            ),
+        smallestTarget,
+      );
+    expect(tooSmall).toEqual([]);
+  }
+
+  async screenshot(name: string) {
+    const folder = process.env.SCREENSHOTS;
+    if (folder) await this.page.screenshot({ path: join(folder, `${name}.png`) });
+  }
+}
