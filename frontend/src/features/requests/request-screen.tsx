@@ -1,4 +1,4 @@
-import { assetLabel, type WorkRequest } from '@millwright/domain';
+import { assetLabel, can, type WorkRequest } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +10,13 @@ import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useFormat } from '@/src/data/use-format';
+import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
 import { RecordLoader, type RecordLink } from '@/src/features/assets/timeline/record-loader';
 import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { priorityLabel } from '@/src/features/forms/priority-choice';
 import { JobRow } from '@/src/features/jobs/job-row';
+import { RequestDecision } from '@/src/features/planning/request-decision';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { requestPill, standingOf } from './request-look';
 
@@ -30,6 +32,7 @@ export function RequestScreen(link: RecordLink): ReactElement {
 function RequestRecord({ request }: { request: WorkRequest }): ReactElement {
   const { t } = useTranslation('requests');
   const format = useFormat();
+  const { user } = useMe();
   const asset = useRecord('asset', request.assetId);
   const job = useRecord('workOrder', request.workOrderId);
   const inspection = useRecord('inspection', request.inspectionId);
@@ -70,6 +73,9 @@ function RequestRecord({ request }: { request: WorkRequest }): ReactElement {
           subtitle={inspection.title}
           onPress={() => router.push(`/inspection/${inspection.id}`)}
         />
+      )}
+      {request.status === 'submitted' && can(user.role, 'supervise') && (
+        <RequestDecision key={request.id} request={request} />
       )}
       {job && (
         <Section title={t('record.job')}>

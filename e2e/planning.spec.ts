@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import { change, signature } from '../domain/test/support/intents';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+const request = (description: string) =>
+  change('workRequest.create', {
+    id: crypto.randomUUID(),
+    assetId: 'pump',
+    description,
+    priority: 2,
+    photoKeys: [],
+    signature: signature(),
+  });
+
+test('a supervisor creates, reassigns and cancels a job, and decides requests', async ({ phone, server }) => {
+  await server.push('rita', request('Guard rattles'), request('Paint is dull'));
+  await server.push('erin', change('override.create', { workOrderId: 'job1', reason: 'Tag is missing' }));
+  const sam = await phone('sam', { path: '/planning' });
+  const { page } = sam;
+  const stored = async (entity: 'workOrder' | 'workRequest', text: string) =>
+    (await server.records('riv')).all(entity).find(({ description }) => description === text);
+  const inspect = async (name: string) => {
+    await sam.expectAccessible();
+    await sam.screenshot(name);
+  };
+
+  await button(page, 'New job').click();
+  await button(page, 'Sign and create').click();
+  await expect(page.getByText('Say what needs doing')).toBeVisible();
+  await button(page, /^Asset/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Feed pump/ })
+    .first()
+    .click();
+  await button(page, /^SOP/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /500 h service/ })
+    .click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('textbox', { name: 'Description' }).fill('Service the pump');
+  await button(page, 'Erin Walsh').click();
+  await page.getByLabel('Due date', { exact: true }).fill('2031-01-15');
+  await inspect('new-job');
+  await button(page, 'Sign and create').click();
+  await expect(page.getByRole('checkbox', { name: /^Change oil and filter/ })).toBeVisible();
+  await expect
+    .poll(() => stored('workOrder', 'Service the pump'))
+    .toMatchObject({ assigneeIds: ['erin'], dueAt: expect.stringContaining('2031-01-15') });
+
+  await button(page, 'Back').click();
+  await button(page, /Service the pump/).click();
+  await button(page, 'Sign and save').click();
+  await expect(page.getByRole('alert')).toContainText('Change the assignees');
+  await button(page, 'Erin Walsh').click();
+  await button(page, 'Nina Novak').click();
+  await page.getByRole('radio', { name: 'P1 Urgent' }).click();
+  await inspect('plan-job');
+  await button(page, 'Sign and save').click();
+  await expect(button(page, /Service the pump.*Nina Novak/)).toBeVisible();
+  await inspect('planning');
+
+  await button(page, /Service the pump/).click();
+  await button(page, 'Cancel job').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Pump is being replaced');
+  await button(page, 'Sign and cancel job').click();
+  await expect
+    .poll(() => stored('workOrder', 'Service the pump'))
+    .toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'Pump is being replaced',
+      assigneeIds: ['nina'],
+      priority: 1,
+    });
+
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Requests 2' }).click();
+  await button(page, /Guard rattles/).click();
+  await button(page, 'Eddie Okafor').click();
+  await inspect('request-decision');
+  await button(page, 'Sign and accept').click();
+  await expect
+    .poll(() => stored('workOrder', 'Guard rattles'))
+    .toMatchObject({ assigneeIds: ['eddie'], priority: 2 });
+
+  await button(page, 'Back').click();
+  await button(page, /Paint is dull/).click();
+  await button(page, 'Decline').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Cosmetic only');
+  await button(page, 'Sign and decline').click();
+  await expect
+    .poll(() => stored('workRequest', 'Paint is dull'))
+    .toMatchObject({ status: 'declined', declineReason: 'Cosmetic only' });
+
+  await button(page, 'Back').click();
+  await expect(page.getByText('No requests to decide')).toBeVisible();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.getByRole('radio', { name: 'Overrides 1' }).click();
+  await inspect('planning-tablet');
+  await button(page, /Override asked by Erin Walsh/).click();
+  await expect(page.getByText(/Tag is missing/)).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { PlanJobScreen as default } from '@/src/features/planning/plan-job-screen';

@@ -1,0 +1,1 @@
+export { PlanningScreen as default } from '@/src/features/planning/planning-screen';

@@ -1,0 +1,119 @@
+import {
+  assetLabel,
+  isOutstanding,
+  siteClock,
+  type Intent,
+  type Signature,
+  type WorkOrder,
+} from '@millwright/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/src/components/card';
+import { HeroCard } from '@/src/components/hero-card';
+import { Notice } from '@/src/components/notice';
+import { Screen } from '@/src/components/screen';
+import { showToast } from '@/src/components/toast';
+import { useDraftForm } from '@/src/data/use-draft-form';
+import { useMe } from '@/src/data/use-me';
+import { useSubmit } from '@/src/data/use-submit';
+import { JobGate, type StepProps } from '@/src/features/completion/job-gate';
+import { passesSchema } from '@/src/features/forms/passes-schema';
+import { jobNumber, jobPill } from '@/src/features/jobs/job-look';
+import { SignButton } from '@/src/features/signing/sign-button';
+import { AttentionNotice } from '@/src/features/sync/attention-notice';
+import { goBack } from '@/src/hooks/go-back';
+import { PlanFields, planSchema } from './plan-fields';
+import { ReasonAction } from './reason-action';
+
+export function PlanJobScreen(): ReactElement {
+  return <JobGate step={PlanJob} />;
+}
+
+function PlanJob({ job, asset }: StepProps): ReactElement {
+  const { t } = useTranslation('planning');
+  // A draft belongs to the plan it began from, so that an old one cannot undo a colleague's change.
+  const draftKey = ['plan', job.id, job.priority, job.dueAt, ...job.assigneeIds].join(':');
+  return (
+    <Screen title={t('plan.title')} subtitle={jobNumber(job)}>
+      <AttentionNotice recordId={job.id} />
+      <HeroCard
+        title={job.description}
+        pill={jobPill(job)}
+        subtitle={assetLabel(asset)}
+        link={{ label: t('plan.open'), onPress: () => router.dismissTo(`/job/${job.id}`) }}
+      />
+      {isOutstanding(job) ? (
+        <>
+          <PlanForm key={draftKey} draftKey={draftKey} job={job} />
+          <ReasonAction
+            label={t('cancel.open')}
+            title={t('cancel.title')}
+            hint={t('cancel.hint')}
+            action={t('cancel.submit')}
+            savedMessage={t('cancel.saved')}
+            draftKey={`cancelJob:${job.id}`}
+            intentOf={(cancelReason, signature) => ({
+              entity: 'workOrder',
+              op: 'update',
+              payload: { id: job.id, status: 'cancelled', cancelReason, signature },
+            })}
+          />
+        </>
+      ) : (
+        <Notice tone="info" title={job.cancelReason} message={t('plan.closed')} />
+      )}
+    </Screen>
+  );
+}
+
+function PlanForm({ job, draftKey }: { job: WorkOrder; draftKey: string }): ReactElement {
+  const { t } = useTranslation('planning');
+  const { site } = useMe();
+  const { submit, check, error } = useSubmit();
+  const dueDay = siteClock(job.dueAt, site.timeZone).format('YYYY-MM-DD');
+  const form = useDraftForm(draftKey, {
+    schema: planSchema,
+    defaultValues: { assigneeIds: job.assigneeIds, priority: job.priority, dueAt: dueDay },
+  });
+  const problem = form.formState.errors.root?.message ?? error;
+
+  /** Only what was edited is sent, so an untouched due date keeps its time of day. */
+  function edits(): Partial<Pick<WorkOrder, 'assigneeIds' | 'priority' | 'dueAt'>> {
+    const { assigneeIds, priority, dueAt } = form.getValues();
+    return {
+      ...(assigneeIds.join() !== job.assigneeIds.join() && { assigneeIds }),
+      ...(priority !== job.priority && { priority }),
+      ...(dueAt !== dueDay && { dueAt }),
+    };
+  }
+
+  function update(signature?: Signature): Intent {
+    return { entity: 'workOrder', op: 'update', payload: { id: job.id, ...edits(), signature } };
+  }
+
+  async function validate(): Promise<boolean> {
+    if (!(await passesSchema(form))) return false;
+    if (Object.keys(edits()).length > 0) return check(update());
+    form.setError('root', { message: t('plan.unchanged') });
+    return false;
+  }
+
+  async function save(signature: Signature): Promise<void> {
+    if (!(await submit(update(signature)))) return;
+    form.clearDraft();
+    showToast({ message: t('plan.saved') });
+    goBack();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <PlanFields />
+      </Card>
+      {problem ? <Notice tone="error" message={problem} /> : null}
+      <SignButton label={t('plan.submit')} validate={validate} onSigned={save} />
+    </FormProvider>
+  );
+}
