@@ -81,7 +81,7 @@ export const work = {
     usedBefore: 'used here before',
     stillReserved: 'Still reserved',
     suggestion: '{{part}} · {{available}} free',
-    suggestionLabel: 'Issue 1 {{part}}, {{available}} available',
+    suggestionLabel: 'Issue 1 {{part}} · {{available}} free',
     add: 'Add part',
     pick: 'Choose a part',
     search: 'Search name or code',
