@@ -11,15 +11,15 @@ import { Text } from '@/src/components/text';
 import { showToast } from '@/src/components/toast';
 import { useMe } from '@/src/data/use-me';
 import { useSubmit } from '@/src/data/use-submit';
+import { useWhen } from '@/src/features/work/use-when';
 import { sizes, spacing } from '@/src/theme/tokens';
 import { assetPill } from '../asset-status';
-import { useMoment } from '../use-moment';
 
 export function StatusCard({ asset }: { asset: Asset }): ReactElement {
   const { t } = useTranslation('assets');
   const { user } = useMe();
   const { submit, error } = useSubmit();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const down = asset.status === 'down';
   const retired = asset.status === 'retired';
 

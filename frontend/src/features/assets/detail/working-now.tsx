@@ -8,8 +8,8 @@ import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
 import { useRecord, useSelect } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
+import { useWhen } from '@/src/features/work/use-when';
 import { dotted } from '../dotted';
-import { useMoment } from '../use-moment';
 
 const assetWorkedOn = (records: MemoryRecords, { parentId }: Timer): string | undefined =>
   (records.get('workOrder', parentId) ?? records.get('workHistory', parentId))?.assetId;
@@ -23,7 +23,7 @@ interface WorkingNowProps {
 export function WorkingNow({ assetId, assetIds }: WorkingNowProps): ReactElement | null {
   const { t } = useTranslation('assets');
   const { online, lastSyncedAt } = useSyncStatus();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const timers = useSelect(
     (records) => {
       const here = new Set<string | undefined>(assetIds);
@@ -53,7 +53,7 @@ function Worker({ timer, assetId }: { timer: Timer; assetId: string }): ReactEle
   const { t } = useTranslation('assets');
   const { user } = useMe();
   const format = useFormat();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const job = useRecord('workOrder', timer.parentId);
   const component = useRecord('asset', job?.assetId === assetId ? undefined : job?.assetId);
   return (

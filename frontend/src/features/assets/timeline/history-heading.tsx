@@ -8,7 +8,7 @@ import { Section } from '@/src/components/section';
 import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
-import { useMoment } from '../use-moment';
+import { useWhen } from '@/src/features/work/use-when';
 import { dotted } from '../dotted';
 import { filterLabels, isFiltered } from './filter-labels';
 import { FilterSheet } from './filter-sheet';
@@ -29,7 +29,7 @@ export function HistoryHeading({ timeline, total, search, scopeChoice }: History
   const { records } = useEngine();
   const { timeZone } = useMe().site;
   const format = useFormat();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const [filtering, setFiltering] = useState(false);
   const { conditions, setConditions } = search;
   const labels = filterLabels(conditions, { records, format, timeZone });
