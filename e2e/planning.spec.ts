@@ -59,6 +59,7 @@ test('a supervisor creates, reassigns and cancels a job, and decides requests', 
   await button(page, 'Erin Walsh').click();
   await button(page, 'Nina Novak').click();
   await page.getByRole('radio', { name: 'P1 Urgent' }).click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await inspect('plan-job');
   await button(page, 'Sign and save').click();
   await expect(button(page, /Service the pump.*Nina Novak/)).toBeVisible();

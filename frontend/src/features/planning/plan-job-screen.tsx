@@ -7,8 +7,8 @@ import {
   type WorkOrder,
 } from '@millwright/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/card';
 import { HeroCard } from '@/src/components/hero-card';
@@ -77,27 +77,25 @@ function PlanForm({ job, draftKey }: { job: WorkOrder; draftKey: string }): Reac
     schema: planSchema,
     defaultValues: { assigneeIds: job.assigneeIds, priority: job.priority, dueAt: dueDay },
   });
-  const problem = form.formState.errors.root?.message ?? error;
+  const { assigneeIds, priority, dueAt } = useWatch({ control: form.control });
+  const [tried, setTried] = useState(false);
 
-  /** Only what was edited is sent, so an untouched due date keeps its time of day. */
-  function edits(): Partial<Pick<WorkOrder, 'assigneeIds' | 'priority' | 'dueAt'>> {
-    const { assigneeIds, priority, dueAt } = form.getValues();
-    return {
-      ...(assigneeIds.join() !== job.assigneeIds.join() && { assigneeIds }),
-      ...(priority !== job.priority && { priority }),
-      ...(dueAt !== dueDay && { dueAt }),
-    };
-  }
+  // Only what was edited is sent, so an untouched due date keeps its time of day.
+  const edits = {
+    ...(assigneeIds?.join() !== job.assigneeIds.join() && { assigneeIds }),
+    ...(priority !== job.priority && { priority }),
+    ...(dueAt !== dueDay && { dueAt }),
+  };
+  const edited = Object.keys(edits).length > 0;
+  const problem = tried && !edited ? t('plan.unchanged') : error;
 
   function update(signature?: Signature): Intent {
-    return { entity: 'workOrder', op: 'update', payload: { id: job.id, ...edits(), signature } };
+    return { entity: 'workOrder', op: 'update', payload: { id: job.id, ...edits, signature } };
   }
 
   async function validate(): Promise<boolean> {
-    if (!(await passesSchema(form))) return false;
-    if (Object.keys(edits()).length > 0) return check(update());
-    form.setError('root', { message: t('plan.unchanged') });
-    return false;
+    setTried(!edited);
+    return edited && (await passesSchema(form)) && check(update());
   }
 
   async function save(signature: Signature): Promise<void> {
