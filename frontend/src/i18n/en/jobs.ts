@@ -107,7 +107,7 @@ export const jobs = {
     hint: 'Shown at the top of this job to whoever opens it next.',
     required: 'Write what the next person should know.',
     save: 'Leave note',
-    saved: 'Handover note left',
+    saved: 'Handover note saved',
   },
   details: {
     title: 'Details',
