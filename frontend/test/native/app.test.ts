@@ -3,11 +3,14 @@ import { cleanup } from '@testing-library/react-native';
 import { signOut } from '@/src/data/session-actions';
 import { disk } from './hardware/async-storage';
 import { setAirplaneMode } from './hardware/netinfo';
+import './journeys/browsing';
 import './journeys/complete-job';
 import './journeys/histories';
 import './journeys/new-work';
+import './journeys/planning';
 import './journeys/reporting';
 import './journeys/scanning';
+import './journeys/stock';
 import { server } from './support/server';
 
 // It would connect to Expo's development server.

@@ -1,6 +1,7 @@
 // Runs under Node, outside Jest: the real server, driven by messages from the tests.
+import { randomUUID } from 'node:crypto';
 import { startStandIn } from '../../../../backend/test/support/stand-in';
-import { complete, logTime, tickMandatory } from '../../../../domain/test/support/intents';
+import { change, complete, logTime, signature, tickMandatory } from '../../../../domain/test/support/intents';
 
 let server: Awaited<ReturnType<typeof startStandIn>> | undefined;
 
@@ -14,6 +15,18 @@ const commands = {
   write: (siteId, writes) => server!.write(siteId, writes),
   tickTasks: (userId) => server!.push(userId, ...tickMandatory()),
   completeJob: (userId) => server!.push(userId, ...tickMandatory(), logTime(30), complete()),
+  requestWork: (userId, description) =>
+    server!.push(
+      userId,
+      change('workRequest.create', {
+        id: randomUUID(),
+        assetId: 'pump',
+        description,
+        priority: 2,
+        photoKeys: [],
+        signature: signature(),
+      }),
+    ),
 };
 
 process.on('message', async ({ id, command, parameters }) => {

@@ -35,5 +35,6 @@ export const server = {
   /** Work on WO-1042 from another device. */
   tickTasks: (userId: string) => call('tickTasks', userId),
   completeJob: (userId: string) => call('completeJob', userId),
+  requestWork: (userId: string, description: string) => call('requestWork', userId, description),
   stop: () => child?.disconnect(),
 };
