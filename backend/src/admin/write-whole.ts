@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { access, constants, open, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, rename, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Writable } from 'node:stream';
 
-export async function flushFolder(path: string): Promise<void> {
-  // Windows cannot open a folder, and has no need to.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
-}
+import { flushFolder } from '../flush-folder';
 
 /**
  * Writes a file that only its owner can read, and that appears whole or not at all: a failure leaves

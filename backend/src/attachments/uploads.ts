@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { dayMs, toInstant, type Upload } from '@millwright/domain';
 
 import type { Store } from '../db/store';
+import { flushFolder } from '../flush-folder';
 import { ApiError } from '../http/api-error';
 import { readRecord } from '../records/read';
 import { lockSite } from '../records/write';
@@ -19,13 +20,6 @@ export function uploadPath({ attachmentsDir }: Store, siteId: string, id: string
 }
 
 const incomingDir = ({ attachmentsDir }: Store): string => join(attachmentsDir, 'incoming');
-
-export async function flushFolder(path: string): Promise<void> {
-  // Windows cannot flush a folder, and journals renames by itself.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
-}
 
 /** A file on its way in: on disk, but unknown to any site until it is kept. */
 export class IncomingFile {

@@ -11,8 +11,9 @@ import { schemaVersion } from '../../db/migrate';
 import { renewEpoch } from '../../db/organisation';
 import type { Store } from '../../db/store';
 import { type Db, tableNames, type Tables } from '../../db/tables';
+import { flushFolder } from '../../flush-folder';
 import { quoted } from '../cells/cell-problem';
-import { flushFolder, writeWhole } from '../write-whole';
+import { writeWhole } from '../write-whole';
 import { readArchive } from './archive';
 
 async function claimEmptyStore(store: Store, db: Db): Promise<void> {
