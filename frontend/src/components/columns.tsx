@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/src/theme/font-scale';
 import { spacing } from '@/src/theme/tokens';
 
 interface ColumnsProps {
@@ -9,7 +10,7 @@ interface ColumnsProps {
 }
 
 export function Columns({ children, minWidth = 136 }: ColumnsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/src/theme/font-scale';
 import { colors, sizes, spacing, tones } from '@/src/theme/tokens';
 import { Card } from './card';
 import { Icon } from './icon';
@@ -17,7 +18,10 @@ interface HeroCardProps {
   children?: ReactNode;
 }
 
+const narrowestSubtitle = 120;
+
 export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroCardProps): ReactElement {
+  const flexBasis = narrowestSubtitle * useFontScale();
   return (
     <Card style={styles.card}>
       {pill || aside ? (
@@ -29,7 +33,7 @@ export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroC
       <Text variant="heading">{title}</Text>
       {subtitle || link ? (
         <View style={styles.foot}>
-          <Text variant="caption" style={styles.subtitle}>
+          <Text variant="caption" style={[styles.subtitle, { flexBasis }]}>
             {subtitle}
           </Text>
           {link && (
@@ -50,7 +54,7 @@ export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroC
 const styles = StyleSheet.create({
   card: { borderColor: tones.green.edge },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
   // The target keeps its full height and lends the spare to the card's padding.
   link: {
     minHeight: sizes.target,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radii, sizes, spacing, typeScale } from '@/src/theme/tokens';
+import { scaleText } from '@/src/theme/font-scale';
+import { colors, fontCeilings, radii, sizes, spacing, typeScale } from '@/src/theme/tokens';
 
 export interface InputBoxProps extends TextInputProps {
   invalid?: boolean;
@@ -37,7 +38,7 @@ export function InputBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        {...scaleText([styles.input, rest.multiline && styles.multiline, style], fontCeilings.content)}
       />
       {trailing}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/src/hooks/use-is-large-text';
 import { colors, radii, sizes, spacing, tones, type Tone } from '@/src/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { IconDisc } from './icon-disc';
@@ -57,9 +58,28 @@ export function Row(props: RowProps): ReactElement {
 function RowContent(props: RowProps): ReactElement {
   const { title, subtitle, icon, tone, pill, note, noteTone, figure, figureCaption } = props;
   const { chevron = Boolean(props.onPress) && !props.trailing } = props;
+  const stacked = useIsLargeText();
+  const alignment = !stacked && styles.right;
+  const figures =
+    figure || figureCaption ? (
+      <View style={stacked ? styles.status : styles.figure}>
+        {typeof figure === 'string' || typeof figure === 'number' ? (
+          <Text variant="strong" style={alignment}>
+            {figure}
+          </Text>
+        ) : (
+          figure
+        )}
+        {figureCaption ? (
+          <Text variant="caption" style={alignment}>
+            {figureCaption}
+          </Text>
+        ) : null}
+      </View>
+    ) : null;
   return (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && !stacked && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={3}>
           {title}
@@ -79,23 +99,9 @@ function RowContent(props: RowProps): ReactElement {
             ) : null}
           </View>
         ) : null}
+        {stacked && figures}
       </View>
-      {figure || figureCaption ? (
-        <View style={styles.figure}>
-          {typeof figure === 'string' || typeof figure === 'number' ? (
-            <Text variant="strong" style={styles.right}>
-              {figure}
-            </Text>
-          ) : (
-            figure
-          )}
-          {figureCaption ? (
-            <Text variant="caption" style={styles.right}>
-              {figureCaption}
-            </Text>
-          ) : null}
-        </View>
-      ) : null}
+      {!stacked && figures}
       {chevron && <Icon name="chevron-forward" size={16} color={colors.muted} />}
     </>
   );

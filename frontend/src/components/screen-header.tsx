@@ -16,20 +16,18 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-/** The header never scrolls away, so its text grows less than the content's does. */
-const maxFontScale = 1.4;
-
 export function ScreenHeader({
   title,
   subtitle,
   action,
   back = true,
   onBack = goBack,
-}: ScreenHeaderProps): ReactElement {
+  compact,
+}: ScreenHeaderProps & { compact: boolean }): ReactElement {
   const { t } = useTranslation();
   const inPane = useInDetailPane();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, compact && styles.tight]}>
       {back && !inPane && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
       <View style={styles.words}>
         {title ? (
@@ -38,13 +36,12 @@ export function ScreenHeader({
             role="heading"
             aria-level={inPane ? 2 : 1}
             numberOfLines={2}
-            maxFontSizeMultiplier={maxFontScale}
           >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
+          <Text variant="caption" numberOfLines={compact ? 1 : 2}>
             {subtitle}
           </Text>
         ) : null}
@@ -56,5 +53,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tight: { gap: spacing.sm },
   words: { flex: 1 },
 });

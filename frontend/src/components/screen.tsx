@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { usePageTitle } from '@/src/hooks/use-page-title';
-import { colors, sizes, spacing } from '@/src/theme/tokens';
+import { colors, fontCeilings, sizes, spacing } from '@/src/theme/tokens';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useInDetailPane } from './split-view';
+import { TextCeiling } from './text-ceiling';
 import { ToastSlot } from './toast';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -32,16 +34,21 @@ export function Screen({
   ...bar
 }: ScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const compact = useIsCompact();
+  const barCeiling = compact ? fontCeilings.compactBar : fontCeilings.bar;
   usePageTitle(useInDetailPane() ? undefined : bar.title);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]} testID={testID}>
-      <View style={[styles.column, styles.top]}>
-        {header === undefined ? <ScreenHeader {...bar} /> : header}
-        {pinned}
-      </View>
+      <TextCeiling value={barCeiling}>
+        <View style={[styles.column, styles.top, compact && styles.tight]}>
+          {header === undefined ? <ScreenHeader {...bar} compact={compact} /> : header}
+          {pinned}
+        </View>
+      </TextCeiling>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          testID="screen-content"
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.column, styles.content]}
@@ -49,16 +56,20 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, styles.column, styles.stack]}>{children}</View>
-      )}
-      <View style={styles.centred}>
-        <ToastSlot />
-      </View>
-      {footer ? (
-        <View style={styles.footer}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        <View testID="screen-content" style={[styles.fill, styles.column, styles.stack]}>
+          {children}
         </View>
-      ) : null}
+      )}
+      <TextCeiling value={barCeiling}>
+        <View style={styles.centred}>
+          <ToastSlot />
+        </View>
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.footerContent, compact && styles.tight]}>{footer}</View>
+          </View>
+        ) : null}
+      </TextCeiling>
     </KeyboardAvoidingView>
   );
 }
@@ -73,5 +84,6 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: 2, paddingBottom: spacing.xl },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.bar },
-  footerContent: { gap: spacing.sm, paddingVertical: spacing.sm },
+  footerContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  tight: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -3,10 +3,12 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '@/src/theme/tokens';
+import { useIsCompact } from '@/src/hooks/use-is-compact';
+import { colors, fontCeilings, spacing } from '@/src/theme/tokens';
 import { IconButton } from './icon-button';
 import { SheetPanel } from './sheet-panel';
 import { Text } from './text';
+import { TextCeiling } from './text-ceiling';
 import { hideToast, ToastSlot } from './toast';
 
 export interface SheetProps {
@@ -35,6 +37,7 @@ function OpenSheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const barCeiling = useIsCompact() ? fontCeilings.compactBar : fontCeilings.bar;
   // An Undo left over from the screen would seem to belong to the sheet.
   useEffect(hideToast, []);
   // A Modal would stay on top of whichever screen comes next.
@@ -50,24 +53,28 @@ function OpenSheet({
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + spacing.xxl }]}>
         <SheetPanel tall={tall} onClose={onClose}>
-          <View style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton plain icon="close" label={t('close')} onPress={onClose} />
-          </View>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, styles.scrolled]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
-          )}
-          <ToastSlot />
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <TextCeiling value={barCeiling}>
+            <View style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton plain icon="close" label={t('close')} onPress={onClose} />
+            </View>
+            <TextCeiling value={fontCeilings.content}>
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.content, styles.scrolled]}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.content, styles.fill]}>{children}</View>
+              )}
+            </TextCeiling>
+            <ToastSlot />
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </TextCeiling>
           <View style={{ height: bottom }} />
         </SheetPanel>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/src/theme/font-scale';
 import { colors, radii, sizes, spacing, type Tone } from '@/src/theme/tokens';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
@@ -33,12 +34,13 @@ export function TimelineRow({
   children,
   testID,
 }: TimelineRowProps): ReactElement {
+  const flexBasis = narrowestTitle * useFontScale();
   const content = (
     <>
       <IconDisc icon={icon} tone={tone} />
       <View style={styles.words}>
         <View style={styles.head}>
-          <Text variant="strong" numberOfLines={3} style={styles.title}>
+          <Text variant="strong" numberOfLines={3} style={[styles.title, { flexBasis }]}>
             {title}
           </Text>
           {when ? <Text variant="caption">{when}</Text> : null}
@@ -64,6 +66,7 @@ export function TimelineRow({
 }
 
 const inset = 10;
+const narrowestTitle = 120;
 
 const styles = StyleSheet.create({
   slice: {
@@ -102,7 +105,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, justifyContent: 'center', gap: 1 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1 },
   extra: {
     gap: spacing.sm,
     paddingLeft: spacing.md + sizes.disc + inset,

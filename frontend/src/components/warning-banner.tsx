@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useWindowFact } from '@/src/hooks/use-window-fact';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
 import { Icon } from './icon';
 import { Notice } from './notice';
@@ -8,16 +9,20 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** Below this height, counted in unscaled text, the banner gives up a line. */
-const roomyHeight = 700;
+/** A phone on its side, or a browser with its keyboard up. */
+const shortHeight = 480;
 
-/** Stays in view while the work is done, so it shows a few lines at most and opens the rest in a sheet. */
+/** Stays in view while the work is done. The warnings share a few lines, and a tap opens them whole. */
 export function WarningBanner({ warnings }: { warnings: readonly string[] }): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
+  const lines = useWindowFact(({ height }) => height < shortHeight) ? 2 : 4;
   if (warnings.length === 0) return null;
 
+  const shown =
+    warnings.length > lines
+      ? [...warnings.slice(0, lines - 1), t('moreWarnings', { count: warnings.length - lines + 1 })]
+      : warnings;
   return (
     <>
       <Touchable
@@ -27,16 +32,18 @@ export function WarningBanner({ warnings }: { warnings: readonly string[] }): Re
         testID="warning-banner"
       >
         <Icon name="warning" color={colors.onAccent} />
-        <Text variant="label" numberOfLines={height / fontScale < roomyHeight ? 2 : 3} style={styles.words}>
-          {warnings.join('  •  ')}
-        </Text>
-        {warnings.length > 1 && (
-          <View style={styles.count}>
-            <Text variant="overline" tone="amber">
-              {warnings.length}
+        <View style={styles.words}>
+          {shown.map((warning, index) => (
+            <Text
+              key={index}
+              variant="label"
+              numberOfLines={Math.ceil((lines - index) / shown.length)}
+              style={styles.ink}
+            >
+              {warning}
             </Text>
-          </View>
-        )}
+          ))}
+        </View>
         <Icon name="chevron-forward" size={16} color={colors.onAccent} />
       </Touchable>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('warnings')}>
@@ -53,17 +60,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.md,
     backgroundColor: colors.amber,
   },
-  words: { flex: 1, color: colors.onAccent },
-  count: {
-    paddingHorizontal: 7,
-    paddingVertical: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.onAccent,
-  },
+  words: { flex: 1 },
+  ink: { color: colors.onAccent, lineHeight: 17 },
 });

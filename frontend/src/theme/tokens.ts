@@ -44,12 +44,18 @@ export const sizes = {
   disc: 36,
   /** From this width the dock becomes a sidebar and lists sit beside their detail. */
   wide: 900,
+  /** Below either of these, the header, footer and dock tighten. */
+  compactWidth: 360,
+  compactHeight: 700,
   listPane: 380,
   sidebar: 220,
   sidebarCollapsed: 64,
   content: 760,
   sheet: 600,
 } as const;
+
+/** The most that text grows with the reader's setting. What is large already, or never scrolls away, grows less. */
+export const fontCeilings = { content: 2, display: 1.5, bar: 1.4, compactBar: 1.2 } as const;
 
 export const typeScale = {
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },

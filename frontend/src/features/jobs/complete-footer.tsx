@@ -15,8 +15,6 @@ interface CompleteFooterProps {
 }
 
 const mostNamed = 3;
-/** The footer never scrolls away, so its words grow less than the content's do. */
-const fixed = { maxFontSizeMultiplier: 1.4, numberOfLines: 4 };
 
 export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFooterProps): ReactElement {
   const { t } = useTranslation('jobs');
@@ -43,12 +41,12 @@ export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFoote
   return (
     <>
       {showMissing && missing.length > 0 && (
-        <Text variant="label" tone="red" role="alert" aria-live="assertive" {...fixed}>
+        <Text variant="label" tone="red" role="alert" aria-live="assertive" numberOfLines={3}>
           {named()}
         </Text>
       )}
       <View style={styles.bar}>
-        <Text variant="label" tone={missing.length > 0 ? 'amber' : 'neutral'} style={styles.left} {...fixed}>
+        <Text variant="label" tone={missing.length > 0 ? 'amber' : 'neutral'} style={styles.left}>
           {left()}
         </Text>
         <Button icon="checkmark-done" label={t('footer.complete')} onPress={onComplete} />
@@ -65,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  left: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  left: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });

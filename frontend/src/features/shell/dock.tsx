@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
+import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
 import { ModuleLink } from './module-link';
 import { dockModules, moduleOfRoute } from './modules';
@@ -15,6 +16,7 @@ const fullScreenRoutes = ['sign-in', 'job/[id]/confirm', 'job/[id]/review'];
 export function Dock({ role }: { role: Role }): ReactElement | null {
   const { t } = useTranslation('shell');
   const { route, onTab } = usePlace();
+  const compact = useIsCompact();
   if (fullScreenRoutes.includes(route)) return null;
 
   const current = moduleOfRoute(route)?.key;
@@ -24,7 +26,11 @@ export function Dock({ role }: { role: Role }): ReactElement | null {
         const active = module.key === current;
         const label = t(`modules.${module.key}.short`);
         return (
-          <ModuleLink key={module.key} {...{ module, label, active, onTab }} style={styles.item}>
+          <ModuleLink
+            key={module.key}
+            {...{ module, label, active, onTab }}
+            style={[styles.item, compact && styles.tight]}
+          >
             {module.key === 'scan' ? (
               <View style={[styles.glyph, styles.scan]}>
                 <Icon name="scan" color={colors.onAccent} />
@@ -41,7 +47,7 @@ export function Dock({ role }: { role: Role }): ReactElement | null {
             <Text
               tone={active ? 'green' : 'neutral'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={compact ? 1 : 1.15}
               style={styles.label}
             >
               {label}
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: spacing.sm,
   },
+  tight: { minHeight: sizes.target, gap: 0, paddingTop: 2, paddingBottom: 2 },
   glyph: { width: sizes.target, height: 30, alignItems: 'center', justifyContent: 'center' },
   scan: { borderRadius: radii.pill, backgroundColor: colors.green },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '700' },

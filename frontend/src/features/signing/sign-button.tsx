@@ -5,6 +5,7 @@ import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useSingleRun } from '@/src/device/use-single-run';
+import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { spacing } from '@/src/theme/tokens';
 import { FailureNotice } from './failure-notice';
 import { useSignatory } from './use-signatory';
@@ -36,6 +37,7 @@ export function SignButton({
   const { subtitle } = useSignatory();
   const { sign, failure } = useSigner();
   const { run, busy, error } = useSingleRun();
+  const compact = useIsCompact();
   const lastSigningBegan = useRef(0);
 
   async function signAndCommit(): Promise<void> {
@@ -49,15 +51,15 @@ export function SignButton({
   }
 
   return (
-    <View style={styles.column}>
+    <View style={compact ? styles.tight : styles.column}>
       {failure ? <FailureNotice failure={failure} /> : null}
       {error ? <Notice tone="error" message={error} /> : null}
       <Button {...button} icon="finger-print" busy={busy} onPress={() => run(signAndCommit)} />
       <View style={styles.captions}>
-        <Text variant="caption" style={styles.caption}>
+        <Text variant="caption" numberOfLines={1} style={styles.caption}>
           {subtitle}
         </Text>
-        {caption ? (
+        {caption && !compact ? (
           <Text variant="caption" style={styles.caption}>
             {caption}
           </Text>
@@ -69,6 +71,7 @@ export function SignButton({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
+  tight: { gap: 2 },
   captions: { alignItems: 'center' },
   caption: { textAlign: 'center' },
 });

@@ -24,6 +24,8 @@ export const common = {
   loadFailed: 'This could not be loaded',
   shownOfTotal: '{{shown, number}} shown · {{total, number}} total',
   warnings: 'Warnings',
+  moreWarnings_one: '+ {{count}} more warning',
+  moreWarnings_other: '+ {{count}} more warnings',
   readWarnings_one: 'Read the whole warning',
   readWarnings_other: 'Read all {{count}} warnings',
   role: {
