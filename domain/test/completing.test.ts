@@ -20,6 +20,7 @@ import { TestSite } from './support/site';
 
 const ready = () => new TestSite().do('erin', ...tickMandatory());
 const noScan = { scan: undefined };
+const askOverride = () => change('override.create', { workOrderId: 'job1', reason: 'No tag' });
 const grant = () =>
   change('override.update', {
     workOrderId: 'job1',
@@ -153,7 +154,7 @@ describe('the scan check', () => {
   });
 
   test('a granted override serves one completion', () => {
-    const site = ready().do('erin', change('override.create', { workOrderId: 'job1', reason: 'No tag' }));
+    const site = ready().do('erin', askOverride());
     expect(site.try('erin', complete(noScan))?.code).toBe('scan_required');
     expect(site.try('eddie', grant())?.code).toBe('forbidden');
 
@@ -162,6 +163,28 @@ describe('the scan check', () => {
 
     site.do('sofia', reject(site.history));
     expect(site.try('erin', complete(noScan))?.code).toBe('scan_required');
+  });
+
+  test.each([0, 1, 2])('an override is still to be had when a colleague completes at step %i', (step) => {
+    const site = ready();
+    const steps = [() => site.do('erin', askOverride()), () => site.do('sam', grant())];
+    steps.splice(step, 0, () => site.do('eddie', complete()));
+    for (const take of steps) take();
+
+    site.do('erin', complete(noScan));
+    expect(site.history.signatures.map(({ confirmation }) => confirmation?.method)).toEqual([
+      'camera',
+      'override',
+    ]);
+    expect(site.try('nina', complete(noScan))?.code).toBe('scan_required');
+  });
+
+  test('an override lapses when the one who asked scans after all, or the job is approved', () => {
+    const site = ready().do('erin', askOverride()).do('sam', grant()).do('erin', complete());
+    expect(site.try('eddie', complete(noScan))?.code).toBe('scan_required');
+
+    site.do('eddie', askOverride()).do('sofia', approve(site.history));
+    expect(site.try('sam', grant())?.code).toBe('job_closed');
   });
 });
 

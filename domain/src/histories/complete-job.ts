@@ -31,6 +31,16 @@ function confirmAsset(context: Context, job: WorkOrder, { scan, overrideReason }
   return { method: 'override', at: decidedBy.at, by: decidedBy.userId, reason };
 }
 
+/** An override serves one completion. A colleague who did without it leaves it to the one who asked. */
+function overrideLeft(
+  { override }: WorkOrder,
+  completion: Completion,
+  userId: string,
+): WorkOrder['override'] {
+  const didWithout = completion.scan ?? completion.overrideReason;
+  return didWithout && override?.requestedBy && override.requestedBy !== userId ? override : undefined;
+}
+
 export function completeJob(context: Context, completion: Completion): void {
   const { records, user, at } = context;
   const { id, workOrderId, cause, actionTaken } = completion;
@@ -61,12 +71,12 @@ export function completeJob(context: Context, completion: Completion): void {
   if (!known && history.id !== id)
     records.put('historyAlias', { id, historyId: history.id, parentId: work.id });
 
-  // An override serves one completion, whether or not that one needed it.
   const submitted =
     !late &&
     sawRejection &&
     ({ status: 'completed', historyId: history.id, rejectReason: undefined } as const);
-  records.put('workOrder', { ...records.need('workOrder', job.id), ...submitted, override: undefined });
+  const override = overrideLeft(job, completion, user.id);
+  records.put('workOrder', { ...records.need('workOrder', job.id), ...submitted, override });
 
   if (completion.markRunning && records.need('asset', job.assetId).status === 'down') {
     setAssetStatus(context, { id: job.assetId, status: 'active' });

@@ -5,6 +5,10 @@ import type { Task, WorkOrder } from './records';
 export const isOutstanding = ({ status }: Pick<WorkOrder, 'status'>): boolean =>
   status === 'open' || status === 'in_progress';
 
+/** Not yet approved or cancelled. A completed job still takes the rest of its crew's signatures. */
+export const takesSignatures = (job: Pick<WorkOrder, 'status'>): boolean =>
+  isOutstanding(job) || job.status === 'completed';
+
 export const isOverdue = (job: Pick<WorkOrder, 'status' | 'dueAt'>, now: Instant): boolean =>
   isOutstanding(job) && job.dueAt < now;
 

@@ -1,7 +1,9 @@
-import { can, isOutstanding, limits, type WorkOrder } from '@millwright/domain';
+import { can, limits, takesSignatures, type WorkOrder } from '@millwright/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
+import { Notice } from '@/src/components/notice';
 import { useMe } from '@/src/data/use-me';
 import { useSubmit } from '@/src/data/use-submit';
 import { ReasonSheet } from '@/src/features/histories/reason-sheet';
@@ -19,7 +21,18 @@ export function OverrideOffer({ job, open, onOpenChange, onOverride }: OverrideO
   const supervises = can(useMe().user.role, 'supervise');
   const { submit, error } = useSubmit();
   const way = supervises ? 'own' : 'ask';
-  const offered = supervises || (isOutstanding(job) && job.override?.status !== 'requested');
+  const offered = supervises || job.override?.status !== 'requested';
+
+  if (!supervises && !takesSignatures(job)) {
+    return (
+      <Notice
+        tone="info"
+        title={t(job.status === 'approved' ? 'review.approved' : 'review.cancelled')}
+        message={t('override.closed')}
+        actions={[{ label: t('done.openJob'), onPress: () => router.dismissTo(`/job/${job.id}`) }]}
+      />
+    );
+  }
 
   const take = (reason: string): boolean | Promise<boolean> => {
     if (!supervises)

@@ -18,10 +18,12 @@ export function OverridePanel({ job }: { job: WorkOrder }): ReactElement | null 
   const { personName } = useFormat();
   const { user } = useMe();
   const { override } = job;
-  if (!override || !isOutstanding(job)) return null;
+  const supervises = can(user.role, 'supervise');
+  // Once a colleague has completed the job, it concerns only the one who asked and those who answer.
+  if (!override || !(isOutstanding(job) || supervises || override.requestedBy === user.id)) return null;
 
   if (override.status === 'requested') {
-    const Request = can(user.role, 'supervise') ? RequestToDecide : RequestWaiting;
+    const Request = supervises ? RequestToDecide : RequestWaiting;
     return <Request jobId={job.id} override={override} />;
   }
   return (

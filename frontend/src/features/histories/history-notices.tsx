@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useRecord } from '@/src/data/use-records';
+import { OverridePanel } from '@/src/features/completion/override-panel';
 import { flagSentences } from './describe-history';
 import { useWording } from './use-wording';
 
@@ -12,8 +13,8 @@ export function HistoryNotices({ history }: { history: WorkHistory }): ReactElem
   const wording = useWording();
   const { t, nameOf } = wording;
   const { supplements } = history;
-  const supplementedJob = useRecord('workOrder', supplements);
-  const originalId = history.type === 'direct' ? supplements : supplementedJob?.historyId;
+  const job = useRecord('workOrder', history.workOrderId);
+  const originalId = history.type === 'direct' ? supplements : job?.historyId;
   const flags = flagSentences(wording, history);
   const rejection = history.trail.filter(({ event }) => event === 'rejected').at(-1);
   return (
@@ -38,6 +39,7 @@ export function HistoryNotices({ history }: { history: WorkHistory }): ReactElem
           }
         />
       ) : null}
+      {job?.status === 'completed' && <OverridePanel job={job} />}
       {flags.length > 0 && (
         <Notice tone="warning" icon="flag" title={t('flags.title')} testID="history-flags">
           {flags.map((sentence) => (
