@@ -4,6 +4,7 @@ import {
   complete,
   directHistory,
   logTime,
+  newId,
   tickMandatory,
   usePart,
 } from '../domain/test/support/intents';
@@ -11,6 +12,7 @@ import { put } from '../domain/test/support/plant';
 import { CompletionScreens, completeJob } from './support/completion-screens';
 import { expect, test } from './support/fixtures';
 import { JobScreen } from './support/job-screen';
+import { uploadPhoto } from './support/upload';
 
 const fiftyPoundsOfWork = () => [
   ...tickMandatory(),
@@ -42,7 +44,7 @@ test('acceptance check 9: a rejected history returns its job to the engineer, wi
 
   await hers.button('Open the job').click();
   await expect(work.hero).toContainText(/in progress|returned/i);
-  await expect(hers.text('Photo missing')).toBeVisible();
+  await expect(erin.page.getByRole('alert')).toContainText(/Sent back.*Photo missing/);
   expect((await server.records('riv')).get('workOrder', 'job1')?.status).toBe('in_progress');
 
   await work.addMinutes(15);
@@ -59,12 +61,33 @@ test('acceptance check 9: a rejected history returns its job to the engineer, wi
     historyCount: 1,
     labourCost: '70.00',
   });
+
+  await server.push('erin', logTime(15, 'job1', '2027-01-04T12:00:00.000Z'));
+  await expect(his.part('history-row')).toContainText('Not signed');
+  await erin.goto('/job/job1');
+  await hers.button('View your recorded work').click();
+  await expect(hers.text('arrived after the original was closed')).toBeVisible();
+  await erin.screenshot('supplement');
+  await hers.button('Review and sign').click();
+  await erin.screenshot('supplement-form');
+  await hers.button('Sign and save').click();
+  await expect(his.part('history-row')).toContainText('Awaiting approval');
+  await his.part('history-row').click();
+  await sam.screenshot('supplement-tablet');
+  await his.button('Approve').click();
+  await expect(hers.text('Approved by Sam Patel')).toBeVisible();
+  await hers.button('Open the original').click();
+  await expect(hers.part('history-cost')).toContainText('£80.00');
+  expect((await server.records('riv')).get('assetSummary', 'pump')?.labourCost).toBe('80.00');
 });
 
 test('acceptance check 10: two half hours at 40 and a 10.00 part cost 50.00, on screen and on the job sheet', async ({
   phone,
   server,
 }) => {
+  const photos = ['shaft', 'unreachable'];
+  for (const storageKey of photos) await uploadPhoto(server, 'erin', storageKey);
+  server.fail('portal', { path: '/attachments/unreachable', times: Infinity });
   await server.push(
     'eddie',
     change('workOrder.update', { id: 'job1', downtimeMinutes: 45 }, { at: '2027-01-04T09:00:00.000Z' }),
@@ -73,6 +96,16 @@ test('acceptance check 10: two half hours at 40 and a 10.00 part cost 50.00, on 
     'erin',
     ...fiftyPoundsOfWork(),
     change('task.update', { id: 'job1~1', note: 'Shaft <b>scored</b> & polished' }),
+    ...photos.map((storageKey) =>
+      change('attachment.create', {
+        id: newId(),
+        parentId: 'job1',
+        storageKey,
+        name: 'shaft.jpg',
+        mime: 'image/jpeg',
+        sizeBytes: 1000,
+      }),
+    ),
     complete({ id: 'done1', downtimeMinutes: 60, cause: 'Seal worn', actionTaken: 'Replaced seal' }),
   );
   const sam = await phone('sam', { path: '/history/done1' });
@@ -96,10 +129,12 @@ test('acceptance check 10: two half hours at 40 and a 10.00 part cost 50.00, on 
     'Shaft <b>scored</b> & polished',
     'Camera scan',
     'Signed by Erin Walsh',
+    'This photo was not on the device',
   ]) {
     await expect(paper.locator('body')).toContainText(words);
   }
   await expect(paper.locator('body')).not.toContainText('TAG-');
+  await expect(paper.locator('figure img')).toHaveJSProperty('naturalWidth', 800);
   if (process.env.SCREENSHOTS)
     await paper.screenshot({ path: `${process.env.SCREENSHOTS}/job-sheet.png`, fullPage: true });
   await paper.close();

@@ -1,4 +1,3 @@
-import { limits } from '@millwright/domain';
 import type { PickedFile } from './file-types';
 
 export const PHOTO_MIME = 'image/jpeg';
@@ -12,9 +11,12 @@ export interface Size {
 /** Re-encodes a photo as an upright JPEG. Only pixels survive, so no location does. */
 export type EncodePhoto = (photo: PickedFile) => Promise<PickedFile>;
 
+/** A smaller copy of a stored photo as a `data:` address, since a phone's printer reads no local files. */
+export type InlinePhoto = (uri: string, longEdge: number) => Promise<string>;
+
 /** Small photos are never enlarged. */
-export function fitLongEdge({ width, height }: Size): Size {
-  const scale = Math.min(1, limits.photoLongEdge / Math.max(width, height));
+export function fitLongEdge({ width, height }: Size, longEdge: number): Size {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

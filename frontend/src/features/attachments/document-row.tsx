@@ -18,13 +18,13 @@ const MEGABYTE = KILOBYTE * KILOBYTE;
 export function DocumentRow({ file, onRemove }: DocumentRowProps): ReactElement {
   const { t } = useTranslation('attachments');
   const store = useFileStore();
-  const localCopy = useLocalCopy(file);
+  const localCopy = useLocalCopy();
   const { run, busy, error } = useSingleRun();
   const [unreachable, setUnreachable] = useState(false);
   const { name } = described(file);
 
   async function open(): Promise<void> {
-    const uri = await localCopy().catch(() => undefined);
+    const uri = await localCopy(file).catch(() => undefined);
     setUnreachable(!uri);
     if (uri) await store.open(described(file));
   }

@@ -10,7 +10,7 @@ export interface Photo {
 
 /** A photo from this device, or else from the server. One that failed is tried again when the server is back. */
 export function usePhoto(storageKey: string): Photo {
-  const localCopy = useLocalCopy({ storageKey });
+  const localCopy = useLocalCopy();
   const { online } = useSyncStatus();
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ storageKey: string; uri?: string }>();
@@ -20,7 +20,7 @@ export function usePhoto(storageKey: string): Photo {
   useEffect(() => {
     if (uri) return;
     let wanted = true;
-    localCopy().then(
+    localCopy({ storageKey }).then(
       (found) => wanted && setResult({ storageKey, uri: found }),
       () => wanted && setResult({ storageKey }),
     );

@@ -10,6 +10,7 @@ import {
   type HistoryEvent,
 } from './describe-history';
 import { describePart, describeTime, taskNotes } from './describe-lines';
+import type { SheetPhoto } from './sheet-photos';
 import { dotted, type Wording } from './use-wording';
 
 const stacked = (...lines: (string | false | undefined)[]): string => lines.filter(Boolean).join('\n');
@@ -85,6 +86,7 @@ interface Printing {
   at: string;
   stamp: Pill;
   unsent: boolean;
+  photos: readonly (SheetPhoto & { source?: string })[];
 }
 
 export function jobSheet(wording: Wording, history: HistoryDetail, printing: Printing): PdfPage {
@@ -92,6 +94,10 @@ export function jobSheet(wording: Wording, history: HistoryDetail, printing: Pri
   const { cause, actionTaken, imported } = history;
   const asset = records.get('asset', history.assetId);
   const name = historyName(wording, history);
+  const { photos } = printing;
+  const listed = history.attachments.filter(
+    (file) => !photos.some((photo) => photo.storageKey === file.storageKey),
+  );
   const footnote = t('pdf.footnote', {
     name: nameOf(printing.userId),
     when: format.dateTime(printing.at),
@@ -136,9 +142,10 @@ export function jobSheet(wording: Wording, history: HistoryDetail, printing: Pri
         title: t('record.notes'),
         items: history.handoverNotes.map(({ userId, text }) => `${nameOf(userId)}: ${text}`),
       },
-      { kind: 'list', title: t('record.attachments'), items: history.attachments.map((file) => file.name) },
+      { kind: 'list', title: t('record.attachments'), items: listed.map((file) => file.name) },
       eventTable(wording, t('record.signatures'), signatureEvents(wording, history)),
       eventTable(wording, t('record.trail'), trailEvents(wording, history)),
+      { kind: 'photos', title: t('pdf.photos'), photos, missing: t('pdf.photoMissing') },
     ],
     footnote: [imported && t('record.imported'), footnote, printing.unsent && t('pdf.unsent')]
       .filter(Boolean)

@@ -10,6 +10,7 @@ import { Notice } from '@/src/components/notice';
 import { Sheet } from '@/src/components/sheet';
 import { Text } from '@/src/components/text';
 import { useDraftForm } from '@/src/data/use-draft-form';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { requiredText } from '@/src/features/forms/typed-fields';
 import { SignButton } from '@/src/features/signing/sign-button';
 
@@ -49,7 +50,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
     <SignButton
       label={action}
       variant={props.danger ? 'danger' : 'primary'}
-      validate={() => form.trigger()}
+      validate={() => passesSchema(form)}
       onSigned={finish}
     />
   ) : (
@@ -63,13 +64,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
   return (
     <Sheet open onClose={onClose} title={title} footer={button}>
       <Text tone="neutral">{hint}</Text>
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('reason.label')}
-        multiline
-        onChangeText={() => form.clearErrors()}
-      />
+      <FormTextField control={form.control} name="reason" label={t('reason.label')} multiline />
       {suggestions.length > 0 && (
         <Inline>
           {suggestions.map((reason) => (

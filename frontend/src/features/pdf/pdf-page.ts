@@ -26,11 +26,21 @@ interface PdfTable {
   empty?: string;
 }
 
+interface PdfPhotos {
+  kind: 'photos';
+  title: string;
+  /** Each `source` is a `data:` address. */
+  photos: readonly { source?: string; caption: string }[];
+  /** Said in place of a photo with no source. */
+  missing: string;
+}
+
 export type PdfBlock =
   | { kind: 'figures'; figures: readonly Maybe<PdfFact>[] }
   | { kind: 'facts'; title?: string; facts: readonly Maybe<PdfFact>[] }
   | { kind: 'list'; title: string; items: readonly string[] }
-  | PdfTable;
+  | PdfTable
+  | PdfPhotos;
 
 /** A printable record. Every string is plain text. */
 export interface PdfPage {
@@ -73,6 +83,16 @@ function table({ title, columns, rows, total, empty }: PdfTable): string {
   );
 }
 
+function gallery({ title, photos, missing }: PdfPhotos): string {
+  const figures = photos.map(({ source, caption }) =>
+    wrap('figure', [
+      source ? `<img alt="" src="${escape(source)}">` : text('p', missing, 'muted'),
+      text('figcaption', caption),
+    ]),
+  );
+  return figures.length > 0 ? text('h2', title) + wrap('div', figures, 'photos') : '';
+}
+
 function block(content: PdfBlock): string {
   switch (content.kind) {
     case 'figures':
@@ -85,6 +105,8 @@ function block(content: PdfBlock): string {
     }
     case 'table':
       return table(content);
+    case 'photos':
+      return gallery(content);
   }
 }
 

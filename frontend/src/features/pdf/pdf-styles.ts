@@ -32,5 +32,11 @@ th { background: #f3f4f6; white-space: nowrap; }
 .figure, .nowrap { width: 1%; white-space: pre; }
 .total td { border-top: 1pt solid #14141c; border-bottom: 0; font-weight: 700; }
 ul { margin: 0; padding-left: 14pt; }
+.photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8pt; }
+figure { margin: 0; break-inside: avoid; }
+figure img, figure p { display: block; width: 100%; margin: 0; border-radius: 6pt; background: #f3f4f6; }
+figure img { height: 62mm; object-fit: contain; }
+figure p { padding: 14pt; text-align: center; }
+figcaption { margin-top: 2pt; font-size: 8pt; }
 footer { margin-top: 20pt; padding-top: 6pt; border-top: 0.5pt solid #dcdce2; font-size: 8pt; }
 `;

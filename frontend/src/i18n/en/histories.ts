@@ -177,6 +177,9 @@ export const histories = {
     price: 'Price',
     amount: 'Amount',
     total: 'Total',
+    photos: 'Photos',
+    reported: 'From the request',
+    photoMissing: 'This photo was not on the device when the sheet was made.',
     event: 'Event',
     detail: 'Detail',
     footnote:

@@ -2,6 +2,7 @@ import { limits } from '@millwright/domain';
 import { File, Paths } from 'expo-file-system';
 import { fileStore } from '@/src/device/file-store';
 import { sharePdf } from '@/src/device/pdf';
+import { inlinePhoto } from '@/src/device/photo-encoder';
 import { keepPicked } from '@/src/features/attachments/keep-picked';
 import { imageFile } from '../hardware/image-manipulator';
 import { shareAsync } from '../hardware/sharing';
@@ -85,6 +86,12 @@ describe('files', () => {
       { name: 'more.pdf', reason: 'storageFull' },
     ]);
     copy.mockRestore();
+  });
+
+  test('a photo for a PDF is shrunk and carried in its address', async () => {
+    const [kind, content] = (await inlinePhoto(photo(1200, 1600).uri, 800)).split(',');
+    expect(kind).toBe('data:image/jpeg;base64');
+    expect(JSON.parse(atob(content))).toEqual({ width: 600, height: 800 });
   });
 
   test('a PDF is shared under its title', async () => {

@@ -20,7 +20,10 @@ export const ImageManipulator = {
       },
       async renderAsync() {
         const { width, height } = size ?? JSON.parse(await new File(uri).text());
-        const saveAsync = async ({ format }) => ({ uri: imageFile({ width, height, format }) });
+        const saveAsync = async ({ format, base64 }) => ({
+          uri: imageFile({ width, height, format }),
+          base64: base64 ? btoa(JSON.stringify({ width, height })) : undefined,
+        });
         return { width, height, saveAsync, release() {} };
       },
       release() {},
