@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { dayMs, importedHistory, shift, SummaryBuilder } from '../domain/src';
-import { change, complete, logRequest, newId, tickMandatory } from '../domain/test/support/intents';
+import {
+  change,
+  complete,
+  directHistory,
+  logRequest,
+  newId,
+  tickMandatory,
+} from '../domain/test/support/intents';
 import { put, riverside } from '../domain/test/support/plant';
+import { filmDimLabel } from './support/dim-label';
 import { expect, test } from './support/fixtures';
 
 /** The pump's past: a repair every ten days, of which the newest is number 1 and number 130 is a bearing. */
@@ -28,6 +36,8 @@ function pastRepairs(count: number) {
     put('assetSummary', summary.build('pump')),
   ];
 }
+
+const daysAgo = (days: number) => new Date(Date.now() - days * dayMs).toISOString().slice(0, 10);
 
 const rows = (page: Page) => page.getByTestId('timeline-entry').filter({ visible: true });
 
@@ -81,6 +91,17 @@ test('a scan with no signal shows the dangers, the people, the open work and the
   await erin.typeTag('ac-1');
   await expect(page.getByText('100 h until the next service')).toBeVisible();
   await expect(page.getByText('No history for this asset')).toBeVisible();
+
+  const starts = { id: 'starts', code: 'AC-1-STARTS', assetId: 'compressor', name: 'Starts', unit: 'starts' };
+  await server.write('riv', [put('meter', { ...starts, tagValues: [], lastValue: '0' })]);
+  await expect(page.getByText('No readings yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Meter', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Meter reading', level: 1 })).toBeVisible();
+  await erin.screenshot('meters');
+  await page.getByRole('searchbox', { name: 'Search meter or asset' }).fill('hours');
+  await expect(page.getByRole('button', { name: 'Starts' })).toBeHidden();
+  await page.getByRole('button', { name: 'Run hours' }).click();
+  await expect(page.getByLabel('New value (h)')).toBeVisible();
 });
 
 test("the history pages, searches, opens from a figure, prints and takes in a colleague's completion", async ({
@@ -106,6 +127,33 @@ test("the history pages, searches, opens from a figure, prints and takes in a co
     'Awaiting approval',
   );
   await expect(page.getByTestId('asset-open-work')).toContainText('Nothing is outstanding');
+
+  await server.push('erin', directHistory({ assetId: 'line', description: 'Conveyor jam' }));
+  const sheet = page.getByRole('dialog');
+  async function filterBy(choose: () => Promise<void>) {
+    await page.getByRole('button', { name: 'Filter', exact: true }).click();
+    await choose();
+    await nina.screenshot('asset-filter');
+    await sheet.getByRole('button', { name: 'Show results' }).click();
+  }
+  await filterBy(() => sheet.getByRole('radio', { name: 'Parent' }).click());
+  await expect(rows(page).first()).toContainText('Conveyor jam');
+  await filterBy(async () => {
+    await sheet.getByRole('radio', { name: 'This asset' }).click();
+    await sheet.getByRole('radio', { name: 'Jobs' }).click();
+    await sheet.getByRole('button', { name: /^Engineer/ }).click();
+    await sheet.getByRole('button', { name: 'Eddie Okafor' }).click();
+  });
+  await expect(rows(page)).toHaveText([/Shaft scored/]);
+  await page.getByRole('button', { name: 'Remove filter: Eddie Okafor' }).click();
+  await page.getByRole('button', { name: 'Remove filter: Jobs' }).click();
+  await filterBy(async () => {
+    await sheet.getByLabel('From', { exact: true }).fill(daysAgo(25));
+    await sheet.getByLabel('To', { exact: true }).fill(daysAgo(5));
+  });
+  await expect(rows(page)).toHaveText([/Repair 2/, /Repair 3/]);
+  await nina.screenshot('asset-filtered');
+  for (const end of ['From', 'To']) await page.getByRole('button', { name: `Remove filter: ${end}` }).click();
 
   await page.getByRole('button', { name: 'Share history as a PDF' }).click();
   const printed = page.locator('iframe#print-frame');
@@ -144,11 +192,20 @@ test('assets are browsed beside their detail on a tablet, and read at 320 dp', a
 
   await page.getByRole('button', { name: 'Use this fix' }).click();
   await expect(page.getByLabel('Action taken')).toHaveValue('Replaced it');
+
+  await page.getByRole('button', { name: 'Scan asset tag' }).click();
+  await sam.typeTag('036000291452');
+  await expect(page.getByRole('alert')).toContainText('That tag is on a part');
+  await sam.screenshot('picker-scan');
+  sam.showBarcode('TAG-HOURS');
+  await page.getByRole('button', { name: 'Scan instead' }).click();
+  await expect(page.getByRole('button', { name: /^Asset.*AC-1 Compressor/ })).toBeVisible();
 });
 
-test('a requester sees the warnings and their own requests, and no jobs or costs', async ({
+test('a requester sees the warnings and their own requests, and no jobs or costs; a storeperson scans parts', async ({
   phone,
   server,
+  cameraFile,
 }) => {
   await server.write('riv', pastRepairs(4));
   await server.push('rita', logRequest());
@@ -161,4 +218,12 @@ test('a requester sees the warnings and their own requests, and no jobs or costs
   await expect(rows(rita.page)).toHaveText([/Water on the floor/]);
   await expect(screen).not.toContainText(/WO-1042|Repair|£|Coupling rattles|Mark down|Direct history/);
   await rita.screenshot('asset-requester');
+
+  const stan = await phone('stan', { path: '/scan' });
+  await stan.typeTag('TAG-PUMP');
+  await expect(stan.page.getByText('This is P-101 Feed pump')).toBeVisible();
+  await stan.screenshot('scan-storeperson');
+  filmDimLabel(cameraFile, '036000291452');
+  await stan.page.getByRole('button', { name: 'Scan instead' }).click();
+  await expect(stan.page.getByRole('heading', { name: 'Mechanical seal 35 mm' }).first()).toBeVisible();
 });

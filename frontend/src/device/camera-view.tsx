@@ -1,6 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { watchForDimLabels } from './dim-labels';
 import type { PickedFile } from './file-types';
 import { PHOTO_MIME } from './photo-format';
 
@@ -44,6 +45,12 @@ export function LiveCamera({ torch, onBarcode, onReady, onFailure, ref }: Camera
     latestOnBarcode.current = onBarcode;
   });
 
+  const preview = useRef<View>(null);
+  const scanning = Boolean(onBarcode);
+  useEffect(() => {
+    if (scanning) return watchForDimLabels(preview.current, (text) => latestOnBarcode.current?.([text]));
+  }, [scanning]);
+
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const picture = await camera.current?.takePictureAsync();
@@ -53,18 +60,20 @@ export function LiveCamera({ torch, onBarcode, onReady, onFailure, ref }: Camera
   }));
 
   return (
-    <CameraView
-      ref={camera}
-      style={StyleSheet.absoluteFill}
-      facing="back"
-      enableTorch={torch}
-      barcodeScannerSettings={onBarcode && BARCODES}
-      // Android's `data` is a display text, which for some codes differs from what is printed.
-      onBarcodeScanned={
-        onBarcode && (({ data, raw }) => latestOnBarcode.current?.(raw ? [raw, data] : [data]))
-      }
-      onCameraReady={onReady}
-      onMountError={onFailure}
-    />
+    <View ref={preview} style={StyleSheet.absoluteFill}>
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={onBarcode && BARCODES}
+        // Android's `data` is a display text, which for some codes differs from what is printed.
+        onBarcodeScanned={
+          onBarcode && (({ data, raw }) => latestOnBarcode.current?.(raw ? [raw, data] : [data]))
+        }
+        onCameraReady={onReady}
+        onMountError={onFailure}
+      />
+    </View>
   );
 }
