@@ -2,14 +2,17 @@ import {
   change,
   complete,
   directHistory,
+  logRequest,
   newId,
   signature,
   tick,
   tickMandatory,
 } from '../domain/test/support/intents';
 import { job } from '../domain/test/support/plant';
+import { CompletionScreens } from './support/completion-screens';
 import { expect, photoFile, test } from './support/fixtures';
 import { JobScreen } from './support/job-screen';
+import { uploadPhoto } from './support/upload';
 
 const seal = 'Mechanical seal 35 mm';
 const hoursAgo = (hours: number) => new Date(Date.now() - hours * 3_600_000).toISOString();
@@ -21,9 +24,35 @@ const sealLine = (action: 'issue' | 'reserve') => ({
   storeId: 'main',
 });
 
-test('acceptance check 11: an account with no assignments is told so', async ({ phone }) => {
-  const { page } = await phone('nina', { path: '/work' });
+test('acceptance check 11: an account with no assignments is told so, and can join a job', async ({
+  phone,
+  server,
+}) => {
+  await uploadPhoto(server, 'rita', 'puddle');
+  await server.push('rita', logRequest({ id: 'leak', photoKeys: ['puddle'] }));
+  await server.push(
+    'sam',
+    change('workRequest.update', {
+      id: 'leak',
+      status: 'accepted',
+      assigneeIds: ['eddie'],
+      signature: signature(),
+    }),
+  );
+  const nina = await phone('nina', { path: '/work' });
+  const { page } = nina;
+  const screen = new JobScreen(page);
   await expect(page.getByText('No open work assigned')).toBeVisible();
+
+  await screen.button('Scan a tag').click();
+  await nina.typeTag('TAG-PUMP');
+  await page.getByTestId('asset-open-work').getByRole('button', { name: 'Water on the floor' }).click();
+  await expect(screen.hero).toContainText('Assigned to Eddie Okafor');
+  await expect(page.getByText('Reported by Rita Gomez')).toBeVisible();
+  await expect(screen.button('Photo 1').getByTestId('attachment-photo')).toBeVisible();
+  await screen.button('Join job').click();
+  await page.getByRole('link', { name: 'Work', exact: true }).click();
+  await expect(page.getByText('1 shown · 1 total')).toBeVisible();
 });
 
 test('acceptance check 1: Complete names the missing mandatory task, and scrolls to it', async ({
@@ -57,7 +86,7 @@ test('acceptance check 1: Complete names the missing mandatory task, and scrolls
 });
 
 test('acceptance check 4: an issue beyond what is available is refused', async ({ phone, server }) => {
-  await server.push('eddie', directHistory({ partLines: [sealLine('reserve')] }));
+  await server.push('erin', directHistory({ id: 'later', partLines: [sealLine('reserve')] }));
   const erin = await phone('erin', { path: '/job/job1' });
   const screen = new JobScreen(erin.page);
 
@@ -87,36 +116,60 @@ test('acceptance check 4: an issue beyond what is available is refused', async (
     onHand: '2',
     reserved: '1',
   });
+
+  await erin.goto('/history/later');
+  await screen.button(`Issue or return ${seal}`).click();
+  await screen.saveSheet('Issue');
+  await expect(erin.page.getByTestId('history-cost')).toContainText('£10.00');
+  await expect(screen.parts).toBeHidden();
+  await erin.synced();
+  expect((await server.records('riv')).get('stockLevel', 'seal~main')).toMatchObject({
+    onHand: '1',
+    reserved: '0',
+  });
 });
 
-test('the work on a job is recorded as it happens, and survives app kills', async ({ phone, server }) => {
+test('with no signal, killing the app at each step of a job loses nothing', async ({ phone, server }) => {
   await server.push('eddie', directHistory({ partLines: [sealLine('issue')] }));
   const erin = await phone('erin', { path: '/work' });
   const { page } = erin;
-  const screen = new JobScreen(page);
+  const [screen, screens] = [new JobScreen(page), new CompletionScreens(page)];
+  async function survives(check: () => Promise<void>) {
+    await check();
+    await erin.restart();
+    await check();
+  }
+  async function halfType(field: string, text: string) {
+    await screen.field(field).fill(text);
+    await survives(() => expect(screen.field(field)).toHaveValue(text));
+  }
+
   await screen.openFromList('WO-1042');
   await expect(page.getByRole('button', { name: `Issue 1 ${seal}` })).toBeInViewport();
   await erin.screenshot('job-open');
+  await erin.airplaneMode();
   await screen.start();
-  await screen.tick('Isolate and lock off');
+  await survives(() => expect(screen.timer).toContainText('Running'));
+  for (const task of ['Isolate and lock off', 'Fit new seal', 'Wipe down the baseplate']) {
+    await screen.task(task).click();
+    await survives(() => expect(screen.task(task)).toBeChecked());
+  }
   await screen.useSuggestion(seal);
   await screen.button('Undo').click();
   await expect(screen.parts).toContainText('All returned');
   await erin.expectAccessible();
+  await screen.useSuggestion(seal);
+  await survives(() => expect(screen.parts).toContainText('£10.00'));
 
   await screen.button('Notes and photos: Fit new seal').click();
   const chooser = page.waitForEvent('filechooser');
-  await screen.button('Choose photos').last().click();
-  await (await chooser).setFiles(await photoFile());
-  await screen.field('Your note').fill('Shaft is sco');
+  await screen.sheet.getByRole('button', { name: 'Choose photos' }).click();
+  await (await chooser).setFiles(photoFile({ width: 1200, height: 900 }));
   await expect(screen.sheet.getByRole('button', { name: 'Photo 1', exact: true })).toBeVisible();
-  await erin.synced();
-  await erin.restart();
-  await expect(screen.field('Your note')).toHaveValue('Shaft is sco');
+  await halfType('Your note', 'Shaft is sco');
   await screen.field('Your note').fill('Shaft is scored');
   await screen.saveSheet('Close');
   await expect(screen.task('Fit new seal')).toContainText(/1 photo.*Shaft is scored/);
-  await expect(screen.timer).toContainText('Running');
 
   await screen.timer.click();
   await expect(screen.timer).toContainText('Paused');
@@ -128,27 +181,49 @@ test('the work on a job is recorded as it happens, and survives app kills', asyn
   await screen.button('Save downtime').click();
   await expect(screen.sheet.getByRole('alert')).toContainText('0 to 10,080');
   await erin.screenshot('downtime-sheet');
-  await screen.field('Downtime in minutes').fill('45');
+  await halfType('Downtime in minutes', '45');
   await screen.saveSheet('Save downtime');
+  await screen.choosePart('Compressor oil', 1);
+  await halfType('Quantity', '0,5');
+  await screen.saveSheet('Issue');
+  await screen.button('Enter time').click();
+  await halfType('Minutes', '20');
+  await screen.saveSheet('Save time');
   await screen.button('Leave a handover note').click();
-  await screen.field('Handover note').fill('Guard is still off');
+  await halfType('Handover note', 'Guard is still off');
   await screen.saveSheet('Leave note');
   await erin.screenshot('job-foot');
 
+  await screen.complete();
+  await survives(() => screens.expectScreen('Confirm the asset'));
+  await erin.typeTag('TAG-PUMP');
+  await screen.field('Cause').fill('Ran dr');
+  await halfType('Action taken', 'Fitted a new se');
+  await screens.sign();
+  await survives(() => expect(screens.part('delivery-steps')).toContainText('Waiting for a signal'));
+
+  await screens.button('Job sheet PDF').click();
+  const photo = page.frameLocator('#print-frame').locator('figure', { hasText: 'Fit new seal · Erin Walsh' });
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 800);
+
+  await erin.airplaneMode(false);
   await erin.synced();
   const records = await server.records('riv');
-  expect(records.get('workOrder', 'job1')).toMatchObject({
-    status: 'in_progress',
-    downtimeMinutes: 45,
-    acknowledgedBy: ['erin'],
+  const done = records.get('workOrder', 'job1')!;
+  expect(done).toMatchObject({ status: 'completed', downtimeMinutes: 45, acknowledgedBy: ['erin'] });
+  expect(records.get('workHistory', done.historyId!)).toMatchObject({
+    cause: 'Ran dr',
+    actionTaken: 'Fitted a new se',
+    notes: 'Shaft is scored\nGuard is still off',
+    partsCost: '11.01',
   });
   expect(records.get('asset', 'pump')?.status).toBe('down');
-  expect(records.get('task', 'job1~1')?.note).toBe('Shaft is scored');
-  expect(records.list('task', 'parent', 'job1')).toHaveLength(4);
+  expect(records.list('task', 'parent', 'job1').filter((task) => !task.done)).toMatchObject([
+    { text: 'Top up the oiler' },
+  ]);
   expect(records.list('attachment', 'parent', 'job1')).toMatchObject([{ taskId: 'job1~1', uploaded: true }]);
-  expect(records.list('timeEntry', 'parent', 'job1')).toMatchObject([{ minutes: 1 }]);
-  expect(records.list('handoverNote', 'parent', 'job1')).toMatchObject([{ text: 'Guard is still off' }]);
-  expect(records.get('stockLevel', 'seal~main')?.onHand).toBe('2');
+  expect(records.list('timeEntry', 'parent', 'job1')).toHaveLength(2);
+  expect(records.get('stockLevel', 'seal~main')?.onHand).toBe('1');
 });
 
 test('time: a forgotten timer, overlaps, switching jobs and the crew', async ({ phone, server }) => {
