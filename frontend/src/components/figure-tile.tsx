@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '@/src/theme/tokens';
 import { Card } from './card';
-import { Text } from './text';
+import { Text, type TextVariant } from './text';
 
 interface FigureTileProps {
   label: string;
@@ -13,6 +13,12 @@ interface FigureTileProps {
   /** Drops the dot, for tiles that sit three across. */
   narrow?: boolean;
   testID?: string;
+}
+
+/** A long figure is set smaller, so that it is never broken across lines. */
+function fittingVariant({ length }: string): TextVariant {
+  if (length <= 8) return 'figure';
+  return length <= 10 ? 'heading' : 'strong';
 }
 
 export function FigureTile({
@@ -33,7 +39,7 @@ export function FigureTile({
         </Text>
       </View>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <Text variant="figure" tone={tone === 'neutral' ? undefined : tone}>
+        <Text variant={fittingVariant(String(value))} tone={tone === 'neutral' ? undefined : tone}>
           {value}
         </Text>
       ) : (

@@ -49,6 +49,8 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           testID="screen-content"
+          // A keyboard can then scroll a page that has no control in it.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.column, styles.content]}

@@ -71,7 +71,7 @@ export function SignButton({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  tight: { gap: 2 },
+  tight: { gap: spacing.xs },
   captions: { alignItems: 'center' },
   caption: { textAlign: 'center' },
 });

@@ -40,7 +40,7 @@ export function FiguresSection(props: FiguresSectionProps): ReactElement {
       <Columns>
         <FigureTile
           label={t(withComponents ? 'figures.costWithComponents' : 'figures.cost')}
-          value={<Amount text={format.money(figures.cost)} />}
+          value={format.money(figures.cost)}
           caption={costLines(figures, format).join('\n')}
           onPress={() => onOpen({ status: 'approved' })}
           testID="asset-cost"
@@ -113,22 +113,5 @@ export function FiguresSection(props: FiguresSectionProps): ReactElement {
         </Field>
       )}
     </Section>
-  );
-}
-
-const longestLargeAmount = 8;
-
-/** A long amount is set smaller, so that it is never broken across lines. */
-function Amount({ text }: { text: string }): ReactElement {
-  const variant =
-    text.length <= longestLargeAmount
-      ? 'figure'
-      : text.length <= longestLargeAmount + 2
-        ? 'heading'
-        : 'strong';
-  return (
-    <Text variant={variant} tone="green">
-      {text}
-    </Text>
   );
 }

@@ -83,12 +83,12 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
             <Thumbnail storageKey={photoKey} label={t('entry.photo', { title })} size={sizes.target} />
           )}
           {pill && (
-            <View>
+            <View style={styles.pill}>
               <StatusPill {...pill} />
             </View>
           )}
           {delivery && (
-            <View>
+            <View style={styles.pill}>
               <DeliveryPill recordId={entry.id} />
             </View>
           )}
@@ -107,4 +107,7 @@ export function MonthHeading({ month }: { month: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ month: { paddingTop: spacing.md, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  pill: { maxWidth: '100%' },
+  month: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});
