@@ -11,6 +11,8 @@ export interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ReactNode;
+  /** The screen has no header, so this title is its heading. */
+  headsScreen?: boolean;
 }
 
 export function EmptyState({
@@ -19,12 +21,13 @@ export function EmptyState({
   title,
   message,
   action,
+  headsScreen = false,
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
       <IconDisc icon={icon} tone={tone} size={64} />
       <View role={tone === 'red' ? 'alert' : undefined} style={styles.words}>
-        <Text variant="heading" style={styles.centred}>
+        <Text variant="heading" role={headsScreen ? 'heading' : undefined} style={styles.centred}>
           {title}
         </Text>
         {message ? (

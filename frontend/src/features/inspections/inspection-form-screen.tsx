@@ -2,6 +2,7 @@ import type { Asset } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/src/components/empty-state';
 import { FormSection } from '@/src/components/form-section';
 import { Loading } from '@/src/components/loading';
 import { Notice } from '@/src/components/notice';
@@ -21,10 +22,10 @@ export function InspectionFormScreen({ assetId }: { assetId?: string }): ReactEl
   const sop = useRecord('sop', asset?.inspectionSopId);
   const ready = useReady('asset', 'sop');
 
-  function checklist(): ReactElement | null {
+  function checklist(): ReactElement {
     if (asset && sop) return <ChecklistForm key={checklistKey(asset.id, sop)} asset={asset} sop={sop} />;
     if (!ready) return <Loading />;
-    if (!asset) return null;
+    if (!asset) return <EmptyState icon="clipboard" title={t('form.start')} message={t('form.startHint')} />;
     return (
       <Notice
         tone="info"

@@ -33,7 +33,7 @@ export function MetersScreen({ assetId }: { assetId?: string }): ReactElement {
 
   return (
     <ListScreen
-      title={t('list.title')}
+      title={t('title')}
       subtitle={asset && assetLabel(asset)}
       total={meters.length}
       action={<IconButton icon="scan" label={t('list.scan')} onPress={() => router.dismissTo('/scan')} />}

@@ -38,7 +38,8 @@ function usePlanningLists(): Record<View, Item[]> {
     return {
       open,
       unassigned: open.filter(({ assigneeIds }) => assigneeIds.length === 0),
-      overrides: open.filter(({ override }) => override?.status === 'requested'),
+      // A job that is completed can still be waiting for one, so that a colleague can sign too.
+      overrides: jobs.filter(({ override }) => override?.status === 'requested').sort(byUrgency(now)),
       requests: requests
         .filter(({ status }) => status === 'submitted')
         .sort((a, b) => a.priority - b.priority || compareText(a.createdAt, b.createdAt)),

@@ -12,7 +12,7 @@ export function DeadEnd({
   return (
     <Screen title={state.title} header={null}>
       <View style={styles.middle}>
-        <EmptyState {...state} action={<View style={styles.actions}>{children}</View>} />
+        <EmptyState {...state} headsScreen action={<View style={styles.actions}>{children}</View>} />
       </View>
     </Screen>
   );

@@ -12,6 +12,7 @@ import { Sheet } from '@/src/components/sheet';
 import { Text } from '@/src/components/text';
 import { describeProblem } from '@/src/data/describe-problem';
 import { useEngine } from '@/src/data/use-engine';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { SignButton } from '@/src/features/signing/sign-button';
 import type { PendingChange } from '@/src/sync/pending-change';
 import type { FixPlan } from './fix-plan';
@@ -40,14 +41,14 @@ export function FixSheet({ change, title, plan, onClose }: FixSheetProps): React
   }
 
   async function passes(): Promise<boolean> {
-    if (!(await form.trigger())) return false;
+    if (!(await passesSchema(form))) return false;
     const refusal = await engine.check(edited());
     if (refusal) setProblem(refusal);
     return !refusal;
   }
 
   async function send(signature?: Signature): Promise<void> {
-    if (!(await form.trigger())) return;
+    if (!(await passesSchema(form))) return;
     const verdict = await engine.amend(change.id, edited(signature));
     if (verdict.ok) onClose();
     else setProblem(verdict.refusal);

@@ -3,6 +3,9 @@ export const inspections = {
   result: { pass: 'Pass', fail: 'Fail' },
   form: {
     equipment: 'Equipment',
+    start: 'Start with the asset',
+    startHint:
+      'Scan its tag or search for it, and its checklist appears here. Only assets with a checklist are listed.',
     answered: '{{answered}} of {{total}}',
     optional: '{{text}} (optional)',
     note: 'Note',

@@ -6,7 +6,6 @@ export const meters = {
   missing: 'Meter not found',
   missingHint: 'Your site has no such meter. The link may be for another site.',
   list: {
-    title: 'Meters',
     search: 'Search meter or asset',
     scan: 'Scan a meter',
     empty: 'No meters',
