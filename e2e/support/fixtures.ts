@@ -22,6 +22,8 @@ interface PhoneOptions {
   path?: string;
   size?: keyof typeof sizes | { width: number; height: number };
   signing?: 'fingerprint' | 'pin' | 'none';
+  /** The device's text size, where 2 is 200%. */
+  fontScale?: number;
   /** Another server than the test's own. */
   url?: string;
 }
@@ -61,27 +63,30 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
 
-    await provide(async ({ path = '/', size = 'phone', signing = 'fingerprint', url = server.url } = {}) => {
-      const viewport = typeof size === 'string' ? sizes[size] : size;
-      const context = await browser.newContext({
-        baseURL: url,
-        viewport,
-        locale: 'en-GB',
-        timezoneId: 'Europe/London',
-      });
-      contexts.push(context);
-      context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
-      context.on('request', (request) => {
-        const { protocol, hostname } = new URL(request.url());
-        const outside = protocol.startsWith('http') && !['localhost', '127.0.0.1'].includes(hostname);
-        if (outside) faults.push(`Outside request: ${request.url()}`);
-      });
+    await provide(
+      async ({ path = '/', size = 'phone', signing = 'fingerprint', fontScale, url = server.url } = {}) => {
+        const viewport = typeof size === 'string' ? sizes[size] : size;
+        const context = await browser.newContext({
+          baseURL: url,
+          viewport,
+          locale: 'en-GB',
+          timezoneId: 'Europe/London',
+        });
+        contexts.push(context);
+        context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
+        context.on('request', (request) => {
+          const { protocol, hostname } = new URL(request.url());
+          const outside = protocol.startsWith('http') && !['localhost', '127.0.0.1'].includes(hostname);
+          if (outside) faults.push(`Outside request: ${request.url()}`);
+        });
 
-      const phone = new Phone(await context.newPage(), cameraFile);
-      if (signing === 'fingerprint') await phone.fitFingerprintReader();
-      await phone.goto(path);
-      return phone;
-    });
+        const phone = new Phone(await context.newPage(), cameraFile);
+        if (signing === 'fingerprint') await phone.fitFingerprintReader();
+        if (fontScale) await phone.setFontScale(fontScale);
+        await phone.goto(path);
+        return phone;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(faults).toEqual([]);

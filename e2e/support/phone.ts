@@ -33,6 +33,13 @@ export class Phone {
     this.reader = { devtools, authenticatorId };
   }
 
+  /** Changes the browser's own font size setting. Call it before the app loads. */
+  async setFontScale(scale: number) {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send('Page.enable');
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  }
+
   async refuseFingerprint(refuse = true) {
     const { devtools, authenticatorId } = this.reader!;
     await devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: !refuse });
@@ -58,6 +65,14 @@ export class Phone {
 
   async goto(path: string) {
     await this.page.goto(path);
+  }
+
+  /** Changes the address as the browser's history buttons do, without starting the app again. */
+  async visit(path: string) {
+    await this.page.evaluate((address) => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
   }
 
   /** Call it before the camera opens. */
@@ -108,6 +123,8 @@ export class Phone {
 
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page })
+      // There are no frames, so one pass in the page itself is enough.
+      .setLegacyMode()
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
       .analyze();
     expect(
@@ -132,6 +149,23 @@ export class Phone {
         smallestTarget,
       );
     expect(tooSmall).toEqual([]);
+  }
+
+  /** Fails on anything that sticks out of the window's sides, other than inside a row that scrolls sideways. */
+  async expectNoOverflow() {
+    const stickingOut = await this.page.evaluate(() => {
+      const scrollsSideways = (element: Element | null): boolean =>
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      return [...document.querySelectorAll('[dir=auto], [role], input, textarea')]
+        .filter((element) => {
+          const { left, right, width } = element.getBoundingClientRect();
+          return width > 0 && (left < -1 || right > innerWidth + 1);
+        })
+        .filter((element) => !element.closest('[aria-hidden=true], [inert]') && !scrollsSideways(element))
+        .map((element) => element.outerHTML.slice(0, 200));
+    });
+    expect(stickingOut).toEqual([]);
   }
 
   async screenshot(name: string) {
