@@ -9,7 +9,7 @@ const migrations = [firstSchema];
 export const schemaVersion = migrations.length;
 
 /** Kysely's own migrator neither locks SQLite against another process nor runs it in a transaction. */
-export async function migrate({ db, textType, beginMigration }: Engine): Promise<void> {
+export async function migrate({ db, wording, beginMigration }: Engine): Promise<void> {
   await db.connection().execute(async (connection) => {
     const run = async (statements: string[]): Promise<void> => {
       for (const statement of statements) await sql.raw(statement).execute(connection);
@@ -24,8 +24,7 @@ export async function migrate({ db, textType, beginMigration }: Engine): Promise
         );
       }
       for (const [index, migration] of migrations.entries()) {
-        if (index >= done)
-          await run([...migration(textType), `insert into migrations values (${index + 1})`]);
+        if (index >= done) await run([...migration(wording), `insert into migrations values (${index + 1})`]);
       }
       await run(['commit']);
     } catch (error) {

@@ -27,7 +27,7 @@ export function openSqlite(file: string): Engine {
   return {
     name: 'sqlite',
     db: new Kysely({ dialect }),
-    textType: 'text',
+    wording: { text: 'text', inKeyOrder: 'without rowid' },
     beginMigration: ['begin immediate'],
     tellOtherProcesses: async () => {},
     watchOtherProcesses(listener) {

@@ -50,8 +50,6 @@ export interface TimelineRow {
   /** The import that staged a newer copy. */
   replaced_in: number | null;
   asset_id: string;
-  /** Site and kind, on histories. */
-  site_list: string | null;
   /** Time, id and entity: a total order, compared byte by byte. */
   position: string;
   kind: TimelineEntry['kind'];
@@ -65,13 +63,24 @@ export interface TimelineRow {
   data: string;
 }
 
-/** Short lists into the timeline, such as one person's work on one asset, so that a rare match needs no scan. */
+/**
+ * Lists into the timeline, such as a site's direct histories or one person's work on one asset. This and
+ * `history_references` are tables rather than indexes so that an import can fill each in its own order.
+ */
 export interface ShortlistRow {
   list: string;
   position: string;
   site_id: string;
   entity: TimelineEntity;
   id: string;
+  /** That of the timeline's row. */
+  batch: number;
+}
+
+/** Finds an imported history again. One left by an import that died leads to no row. */
+export interface HistoryReferenceRow {
+  reference: string;
+  history_id: string;
 }
 
 /** Proof that a change was applied, committed with its effects. */
@@ -107,6 +116,7 @@ export interface Tables {
   records: RecordRow;
   timeline: TimelineRow;
   shortlists: ShortlistRow;
+  history_references: HistoryReferenceRow;
   receipts: ReceiptRow;
   accounts: AccountRow;
   sessions: SessionRow;
@@ -121,6 +131,7 @@ export const tableNames = [
   'records',
   'timeline',
   'shortlists',
+  'history_references',
   'receipts',
   'accounts',
   'sessions',

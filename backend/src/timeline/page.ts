@@ -48,23 +48,25 @@ function rarestFacet({ status, partId, engineerId, kinds = [] }: TimelineQuery):
 function sourceOf(siteId: string, query: TimelineQuery): Source {
   const { assetIds, kinds = ['job', 'direct'] } = query;
   const facet = rarestFacet(query);
-  if (facet) {
+  if (assetIds && !facet)
     return {
-      from: sql`shortlists s join timeline on timeline.id = s.id and timeline.entity = s.entity and timeline.site_id = s.site_id`,
-      position: sql.ref('s.position'),
-      list: sql.ref('s.list'),
-      keys: (assetIds ?? ['']).map((assetId) => shortlistPrefix(siteId, facet) + assetId),
+      from: sql`timeline`,
+      position: sql.ref('timeline.position'),
+      list: sql.ref('asset_id'),
+      keys: assetIds,
     };
-  }
   return {
-    from: sql`timeline`,
-    position: sql.ref('timeline.position'),
-    list: sql.ref(assetIds ? 'asset_id' : 'site_list'),
-    keys: assetIds ?? kinds.map((kind) => siteList(siteId, kind)),
+    from: sql`shortlists s join timeline on timeline.id = s.id and timeline.entity = s.entity
+      and timeline.site_id = s.site_id and timeline.batch = s.batch`,
+    position: sql.ref('s.position'),
+    list: sql.ref('s.list'),
+    keys: facet
+      ? (assetIds ?? ['']).map((assetId) => shortlistPrefix(siteId, facet) + assetId)
+      : kinds.map((kind) => siteList(siteId, kind)),
   };
 }
 
-function positionOf(cursor: string): string {
+function positionIn(cursor: string): string {
   const position = Buffer.from(cursor, 'base64url').toString();
   if (!/^\d{4}-[\w:.-]+ [\w~-]+ \w+$/.test(position))
     throw invalid('cursor: must be the cursor of an earlier page');
@@ -74,7 +76,7 @@ function positionOf(cursor: string): string {
 function conditionsOf(site: Site, query: TimelineQuery, { position }: Source): Expression<unknown> {
   const { kinds, status, only, engineerId, partId, from, to, cursor, q = '' } = query;
   // "!" sorts just after the space that ends a position's time.
-  const [before] = [cursor && positionOf(cursor), to && `${untilInstant(to, site.timeZone)}!`]
+  const [before] = [cursor && positionIn(cursor), to && `${untilInstant(to, site.timeZone)}!`]
     .filter(Boolean)
     .sort();
   const conditions = [

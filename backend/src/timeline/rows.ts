@@ -1,4 +1,5 @@
 import {
+  type Instant,
   isRepair,
   peopleOf,
   type RecordOf,
@@ -19,7 +20,12 @@ const publishedBatch = sql`(select published_batch from organisation)`;
 /** Hides what an import has staged but not yet published, and what a published one replaced. */
 export const isPublished = sql<boolean>`(timeline.batch <= ${publishedBatch} and (timeline.replaced_in is null or timeline.replaced_in > ${publishedBatch}))`;
 
+/** The shortlist that every history is on, and the only one that an imported history is on. */
 export const siteList = (siteId: string, kind: TimelineEntry['kind']): string => `${siteId} ${kind}`;
+
+/** A space sorts before every character of an id. The entity's initial letters break a tie of both. */
+export const positionOf = (at: Instant, id: string, entity: TimelineEntity): string =>
+  `${at} ${id} ${entity.slice(0, 5)}`;
 
 /** A person, a part, a status short of approved, or a kind other than a history. No imported row has any. */
 export type Facet = `${'person' | 'part' | 'status' | 'kind'}:${string}`;
@@ -45,9 +51,7 @@ export function timelineRow<E extends TimelineEntity>(
     batch,
     replaced_in: null,
     asset_id: entry.assetId,
-    site_list: history ? siteList(siteId, entry.kind) : null,
-    // A space sorts before every character of an id. The entity's initial letters break a tie of both.
-    position: `${entry.at} ${entry.id} ${entity.slice(0, 5)}`,
+    position: positionOf(entry.at, entry.id, entity),
     kind: entry.kind,
     status: history?.status ?? null,
     is_repair: history && isRepair(history) ? 1 : 0,
@@ -60,19 +64,20 @@ export function timelineRow<E extends TimelineEntity>(
 }
 
 function shortlistRows(row: TimelineRow): ShortlistRow[] {
-  const { site_id, entity, id, position, status, asset_id } = row;
+  const { site_id, entity, id, batch, position, status, asset_id } = row;
   const shared = unspaced(row.people).map((userId): Facet => `person:${userId}`);
   if (status && status !== 'approved') shared.push(`status:${status}`);
   const onAsset = [...shared, ...unspaced(row.parts).map((partId): Facet => `part:${partId}`)];
   if (entity !== 'workHistory') onAsset.push(`kind:${row.kind}`);
 
   const lists = onAsset.map((facet) => shortlistPrefix(site_id, facet) + asset_id);
-  if (entity === 'workHistory') lists.push(...shared.map((facet) => shortlistPrefix(site_id, facet)));
-  return lists.map((list) => ({ list, position, site_id, entity, id }));
+  if (entity === 'workHistory')
+    lists.push(siteList(site_id, row.kind), ...shared.map((facet) => shortlistPrefix(site_id, facet)));
+  return lists.map((list) => ({ list, position, site_id, entity, id, batch }));
 }
 
-export const upsertTimeline = bulkInsert('timeline', ['id', 'entity', 'site_id', 'batch']);
-const insertShortlists = bulkInsert('shortlists');
+const upsertTimeline = bulkInsert('timeline', ['id', 'entity', 'site_id', 'batch']);
+export const insertShortlists = bulkInsert('shortlists');
 
 /** Brings the timeline and its shortlists in step with these writes. */
 export async function indexTimeline(db: Db, siteId: string, writes: readonly Write[]): Promise<void> {
@@ -88,7 +93,9 @@ export async function indexTimeline(db: Db, siteId: string, writes: readonly Wri
             some.map(({ id }) => id),
           )
           .where('entity', '=', entity)
-          .where('site_id', '=', siteId),
+          .where('site_id', '=', siteId)
+          // A literal, which a parameter is not, lets SQLite use the partial index.
+          .where('batch', '=', sql.lit(0)),
       );
     await remove('shortlists', own);
     await remove(

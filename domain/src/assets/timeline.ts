@@ -8,10 +8,11 @@ export const timelineEntities = ['workHistory', 'inspection', 'workRequest', 'me
 export type TimelineEntity = (typeof timelineEntities)[number];
 
 const toEntry: { [E in TimelineEntity]: (record: RecordOf<E>) => TimelineEntry } = {
+  // V8 is several times slower at adding fields after a spread, which tells on a long import.
   workHistory: (history) => ({
-    ...history,
     kind: history.type === 'direct' ? 'direct' : 'job',
     at: history.completedAt,
+    ...history,
   }),
   inspection: (inspection) => ({ ...inspection, kind: 'inspection', description: inspection.title }),
   workRequest: (request) => ({ ...request, kind: 'request', at: request.createdAt }),

@@ -8,7 +8,7 @@ dayjs.extend(utc);
 // dayjs's own time zone plugin parses toLocaleString() output, which is slow and fails on Hermes.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function offsetMs(ms: number, timeZone: string): number {
+function askOffsetMs(ms: number, timeZone: string): number {
   let formatter = formatters.get(timeZone);
   if (!formatter) {
     const part = 'numeric';
@@ -18,6 +18,22 @@ function offsetMs(ms: number, timeZone: string): number {
   }
   const [month = 1, day, year = 0, hour = 0, minute] = formatter.format(ms).match(/\d+/g)?.map(Number) ?? [];
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(ms / minuteMs) * minuteMs;
+}
+
+const steadyOffsets = new Map<string, Map<number, number | null>>();
+
+/** Asking a time zone is slow, so it is done once for a UTC day on which the clocks do not change. */
+function offsetMs(ms: number, timeZone: string): number {
+  const byDay = steadyOffsets.get(timeZone) ?? new Map<number, number | null>();
+  const day = Math.floor(ms / dayMs);
+  if (!byDay.has(day)) {
+    const atStart = askOffsetMs(day * dayMs, timeZone);
+    steadyOffsets.set(
+      timeZone,
+      byDay.set(day, atStart === askOffsetMs((day + 1) * dayMs, timeZone) ? atStart : null),
+    );
+  }
+  return byDay.get(day) ?? askOffsetMs(ms, timeZone);
 }
 
 function wallClockMs(instant: Instant, timeZone: string): number {
@@ -30,8 +46,12 @@ export const siteClock = (instant: Instant, timeZone: string): Dayjs =>
   dayjs.utc(wallClockMs(instant, timeZone));
 
 /** The site's date at an instant, as YYYY-MM-DD. */
-export const siteDay = (instant: Instant, timeZone: string): string =>
-  toInstant(wallClockMs(instant, timeZone)).slice(0, 10);
+export function siteDay(instant: Instant, timeZone: string): string {
+  const ms = Date.parse(instant);
+  const wallMs = ms + offsetMs(ms, timeZone);
+  const isSameDay = Math.floor(wallMs / dayMs) === Math.floor(ms / dayMs) && instant.endsWith('Z');
+  return (isSameDay ? instant : toInstant(wallMs)).slice(0, 10);
+}
 
 /**
  * The instant at which the site's clock shows YYYY-MM-DDTHH:mm[:ss]. A time that happens twice is

@@ -120,21 +120,6 @@ export function dateReader(order: DateOrder | undefined, stated: boolean): (cell
   };
 }
 
-const dayStarts = new Map<string, number | undefined>();
-
-/** Asking a time zone is slow, and needless on a day whose clocks do not change. */
-function instantOnSiteClock(day: string, time: string, timeZone: string): Instant {
-  const key = `${timeZone} ${day}`;
-  if (!dayStarts.has(key)) {
-    const start = Date.parse(startOfSiteDay(day, timeZone));
-    const isSteady = Date.parse(endOfSiteDay(day, timeZone)) + 1 - start === dayMs;
-    dayStarts.set(key, isSteady ? start : undefined);
-  }
-  const start = dayStarts.get(key);
-  if (start === undefined) return fromSiteClock(`${day}T${time}`, timeZone);
-  return toInstant(start + Date.parse(`1970-01-01T${time}Z`));
-}
-
 const dayEdges = { start: startOfSiteDay, end: endOfSiteDay };
 
 export function instantOf(
@@ -143,7 +128,7 @@ export function instantOf(
   edge: DayEdge,
 ): Instant {
   if (!time) return dayEdges[edge](day, timeZone);
-  if (offsetMinutes === undefined) return instantOnSiteClock(day, time, timeZone);
+  if (offsetMinutes === undefined) return fromSiteClock(`${day}T${time}`, timeZone);
   return shift(toInstant(`${day}T${time}Z`), -offsetMinutes * minuteMs);
 }
 

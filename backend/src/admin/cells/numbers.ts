@@ -5,6 +5,9 @@ import { quoted, reject } from './cell-problem';
 
 const scientific = /^-?\d+([.,]\d+)?e[+-]?\d{1,2}$/i;
 
+/** Most numbers are written like this, which can be read in only one way. */
+const plain = /^(0|[1-9]\d{0,14})(\.\d\d?)?$/;
+
 const bare = (text: string): string =>
   text
     .normalize('NFKC')
@@ -25,6 +28,7 @@ export function readNumber(cell: Cell, mark: DecimalMark | undefined): Decimal {
     return cell.type === 'number'
       ? toQuantity(cell.value)
       : reject(`${quoted(cell.shown())} is a date or a time, not a number`);
+  if (plain.test(cell)) return cell.includes('.') ? cell.replace(/\.?0+$/, '') : cell;
   if (scientific.test(cell)) return toQuantity(cell.replace(',', '.'));
 
   const number = parseTypedNumber(bare(cell), mark);

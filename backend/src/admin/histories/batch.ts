@@ -1,34 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
 import { bulkInsert, forKeys } from '../../db/bulk';
 import type { Store } from '../../db/store';
 import type { Db, TimelineRow } from '../../db/tables';
+import { insertShortlists, siteList } from '../../timeline/rows';
+import { Pacer } from '../import/pacer';
+import type { Spool } from './spool';
 
 const insertTimeline = bulkInsert('timeline');
+const upsertReferences = bulkInsert('history_references', ['reference']);
+
+export const rowsPerStep = 4000;
 const idsPerTidy = 2000;
-/** SQLite's waiting writers look again every 100 ms at most, so they find a gap of this length. */
-const gapMs = 110;
-/** Rows land all over two indexes, so each step rewrites many pages. Only the last step has to reach the disk. */
-const sqliteWhileStaging = [
-  'synchronous = normal',
-  'wal_autocheckpoint = 30000',
-  'cache_size = -32000',
-  'temp_store = memory',
-];
+/** Staged rows need not reach the disk one step at a time: the commit that publishes them flushes them all. */
+const sqliteWhileStaging = ['synchronous = normal', 'wal_autocheckpoint = 8000'];
 const sqliteAsUsual = ['synchronous = full', 'wal_autocheckpoint = 1000'];
+const published = sql<number>`(select published_batch from organisation)`;
 
 /** The rows of one history import. They are written in short transactions, and hidden until published. */
 export class Batch {
-  private freeSince = 0;
+  private readonly pacer: Pacer;
 
   private constructor(
     private readonly store: Store,
     readonly number: number,
     private readonly token: string,
-  ) {}
+  ) {
+    this.pacer = new Pacer(store);
+  }
 
   /** Only one import runs at a time, so a claim that is still there is that of one which died. */
   static async begin(store: Store): Promise<Batch> {
@@ -37,26 +38,29 @@ export class Batch {
     const token = randomUUID();
     const claim = db.updateTable('organisation').set({ staging_by: token }).returning('published_batch');
     const batch = new Batch(store, (await claim.executeTakeFirstOrThrow()).published_batch + 1, token);
-    await batch.setPragmas(sqliteWhileStaging);
     if (staging_by) await batch.tidyAll();
     return batch;
   }
 
-  async stage(rows: readonly TimelineRow[], replacedIds: readonly string[]): Promise<void> {
-    await this.briefly(async (db) => {
-      await insertTimeline(db, rows);
-      await forKeys(replacedIds, (some) =>
+  /** `progress` hears how many of the spool's rows are in the timeline, and then how many are listed. */
+  async stage(
+    rows: Iterable<TimelineRow>,
+    spool: Spool,
+    progress: Record<'written' | 'listed', (done: number) => void>,
+  ): Promise<void> {
+    await this.setPragmas(sqliteWhileStaging);
+    await this.inSteps(rows, rowsPerStep, insertTimeline, progress.written);
+    await this.inSteps(spool.siteListRows(this.number), rowsPerStep, insertShortlists, progress.listed);
+    await this.inSteps(spool.newReferences(), rowsPerStep, upsertReferences);
+    await this.inSteps(spool.replacedIds(), idsPerTidy, (db, ids) =>
+      forKeys(ids, (some) =>
         db
           .updateTable('timeline')
           .set({ replaced_in: this.number })
           .where('id', 'in', some)
           .where('batch', '<', this.number),
-      );
-      await this.requireClaim(db);
-    });
-  }
-
-  async finishStaging(): Promise<void> {
+      ),
+    );
     await this.setPragmas(sqliteAsUsual);
   }
 
@@ -66,28 +70,17 @@ export class Batch {
     await this.requireClaim(db);
   }
 
-  /** Of these histories, deletes the copies that will never show, and revives those that an unpublished batch marked. */
-  async tidy(ids: readonly string[]): Promise<void> {
-    const published = sql<number>`(select published_batch from organisation)`;
-    await this.briefly(async (db) => {
-      await forKeys(ids, (some) =>
-        db
-          .deleteFrom('timeline')
-          .where('id', 'in', some)
-          .where((row) => row.or([row('batch', '>', published), row('replaced_in', '<=', published)])),
-      );
-      await forKeys(ids, (some) =>
-        db
-          .updateTable('timeline')
-          .set({ replaced_in: null })
-          .where('id', 'in', some)
-          .where('replaced_in', '>', published),
-      );
-      await this.requireClaim(db);
-    });
+  /** Deletes the copies that were replaced, and gives up the claim. */
+  async end(replacedIds: Iterable<string>): Promise<void> {
+    await this.inSteps(replacedIds, idsPerTidy, tidy);
+    await this.store.db
+      .updateTable('organisation')
+      .set({ staging_by: null })
+      .where('staging_by', '=', this.token)
+      .execute();
   }
 
-  async tidyAll(): Promise<void> {
+  private async tidyAll(): Promise<void> {
     const leftovers = this.store.db
       .selectFrom('timeline')
       .select('id')
@@ -96,17 +89,9 @@ export class Batch {
       .limit(idsPerTidy);
     for (let after: string | undefined = ''; after !== undefined;) {
       const ids: string[] = (await leftovers.where('id', '>', after).execute()).map(({ id }) => id);
-      if (ids.length > 0) await this.tidy(ids);
+      await this.inSteps(ids, idsPerTidy, tidy);
       after = ids[idsPerTidy - 1];
     }
-  }
-
-  async end(): Promise<void> {
-    await this.store.db
-      .updateTable('organisation')
-      .set({ staging_by: null })
-      .where('staging_by', '=', this.token)
-      .execute();
   }
 
   /** If its lock's connection to PostgreSQL was lost, another import may have taken over. */
@@ -115,15 +100,65 @@ export class Batch {
     if (staging_by !== this.token) throw new Error('Another import took over from this one. Run it again.');
   }
 
-  private async briefly(work: (db: Db) => Promise<void>): Promise<void> {
-    const waitMs = this.freeSince + gapMs - Date.now();
-    if (this.store.engine === 'sqlite' && waitMs > 0) await pause(waitMs);
-    await this.store.db.transaction().execute(work);
-    this.freeSince = Date.now();
-  }
-
   private async setPragmas(pragmas: readonly string[]): Promise<void> {
     if (this.store.engine !== 'sqlite') return;
     for (const pragma of pragmas) await sql.raw(`pragma ${pragma}`).execute(this.store.db);
   }
+
+  private async inSteps<Item>(
+    items: Iterable<Item>,
+    perStep: number,
+    write: (db: Db, some: Item[]) => Promise<unknown>,
+    progress?: (done: number) => void,
+  ): Promise<void> {
+    let done = 0;
+    for (const some of pagesOf(items, perStep)) {
+      await this.pacer.step(() =>
+        this.store.db.transaction().execute(async (db) => {
+          await write(db, some);
+          await this.requireClaim(db);
+        }),
+      );
+      progress?.((done += some.length));
+    }
+  }
+}
+
+function* pagesOf<Item>(items: Iterable<Item>, size: number): Generator<Item[]> {
+  const page: Item[] = [];
+  for (const item of items) if (page.push(item) === size) yield page.splice(0);
+  if (page.length > 0) yield page;
+}
+
+/** Of these histories, deletes the copies that will never show, and revives those that an unpublished batch marked. */
+async function tidy(db: Db, ids: readonly string[]): Promise<void> {
+  const deleted = await forKeys(ids, (some) =>
+    db
+      .deleteFrom('timeline')
+      .where('id', 'in', some)
+      .where((row) => row.or([row('batch', '>', published), row('replaced_in', '<=', published)]))
+      .returning(['site_id', 'kind', 'batch', 'position']),
+  );
+  const lists = new Map<string, { list: string; batch: number; positions: string[] }>();
+  for (const { site_id, kind, batch, position } of deleted) {
+    const list = siteList(site_id, kind);
+    const entries = lists.get(`${list} ${batch}`) ?? { list, batch, positions: [] };
+    lists.set(`${list} ${batch}`, entries);
+    entries.positions.push(position);
+  }
+  for (const { list, batch, positions } of lists.values())
+    await forKeys(positions, (some) =>
+      db
+        .deleteFrom('shortlists')
+        .where('list', '=', list)
+        .where('position', 'in', some)
+        .where('batch', '=', batch),
+    );
+  await forKeys(ids, (some) =>
+    db
+      .updateTable('timeline')
+      .set({ replaced_in: null })
+      .where('id', 'in', some)
+      .where('replaced_in', '>', published),
+  );
 }

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { derivedId, type PastWork, type Site } from '@millwright/domain';
 
+import type { Db } from '../../db/tables';
 import { quoted, reject } from '../cells/cell-problem';
 import type { Values } from '../cells/columns';
 import { instantOf } from '../cells/dates';
@@ -9,19 +10,23 @@ import { keyOf } from '../cells/text';
 import type { Catalogue, Placed } from '../import/catalogue';
 import type { Row, Table } from '../import/table';
 import type { HistoryColumns } from '../kinds/histories';
-import type { Tally } from '../kinds/kind';
+import type { Outcome, Tally } from '../kinds/kind';
 import { atChosenSite, optional, remark, required } from '../kinds/rows';
 import type { Spool } from './spool';
+import { historiesById, historiesByReference } from './stored';
 
-type Work = Omit<PastWork, 'id'>;
 type Stored = Placed<'workHistory'>;
 
+interface PlacedWork {
+  siteId: string;
+  work: PastWork;
+}
+
 export interface Sorting extends Tally {
+  db: Db;
   catalogue: Catalogue;
   site?: Site;
   spool: Spool;
-  /** Stored histories by their id. */
-  find(ids: string[]): Promise<Map<string, Stored>>;
   progress(done: number): void;
 }
 
@@ -29,7 +34,7 @@ const rowsPerLookup = 500;
 
 const digest = (text: string): string => hash('sha256', text, 'base64url').slice(0, 16);
 
-const contentOf = (work: Work): string =>
+const contentOf = (work: PastWork): string =>
   JSON.stringify([
     work.assetId,
     work.completedAt,
@@ -41,11 +46,8 @@ const contentOf = (work: Work): string =>
     work.planned,
   ]);
 
-function workFrom(
-  sorting: Sorting,
-  given: Values<HistoryColumns>,
-  before?: Stored,
-): { siteId: string; work: Work } {
+/** Its id is left for the caller, since it may follow from the content. */
+function workFrom(sorting: Sorting, given: Values<HistoryColumns>, before?: Stored): PlacedWork {
   const { catalogue } = sorting;
   const stored = before?.record;
   const assetCode =
@@ -61,6 +63,7 @@ function workFrom(
     ? instantOf(given.completedAt, timeZone, 'start')
     : stored?.completedAt;
   const work = {
+    id: '',
     reference: stored?.reference ?? given.reference ?? undefined,
     assetId: asset.id,
     completedAt: required(completedAt, 'completedAt'),
@@ -74,16 +77,38 @@ function workFrom(
   return { siteId, work };
 }
 
+/** An id starts like its asset's, so that rows written asset by asset go into the index of ids in order too. */
+const idOn = (assetId: string, label: string): string => derivedId(assetId.slice(0, 8), label);
+
+interface Identified {
+  row: Row<HistoryColumns>;
+  /** Its reference's key or, if it has none, its id. */
+  key: string;
+  /** What a row with no reference holds, which needs nothing from the store. */
+  placed?: PlacedWork;
+}
+
 /** A row with no reference is known by its content and by how many like it came before, so that all count. */
-function idFor(sorting: Sorting, { number, values }: Row<HistoryColumns>): string {
+function identify(sorting: Sorting, row: Row<HistoryColumns>): Identified {
+  const { number, values } = row;
   if (values.reference) {
     const key = keyOf(values.reference);
-    const { firstRow, times } = sorting.spool.see(`reference ${key}`, number);
+    const { firstRow, times } = sorting.spool.see(`:${key}`, number);
     if (times > 1) reject(`${quoted(values.reference)} is also on row ${firstRow}`, 'reference');
-    return derivedId('ref', digest(key));
+    return { row, key };
   }
-  const content = digest(contentOf(workFrom(sorting, values).work));
-  return derivedId('row', derivedId(content, sorting.spool.see(content, number).times));
+  const placed = workFrom(sorting, values);
+  const content = digest(contentOf(placed.work));
+  placed.work.id = idOn(placed.work.assetId, derivedId(content, sorting.spool.see(content, number).times));
+  return { row, key: placed.work.id, placed };
+}
+
+function classifyReferenced(sorting: Sorting, { row, key }: Identified, before?: Stored): Outcome {
+  const { siteId, work } = workFrom(sorting, row.values, before);
+  if (before && contentOf(before.record) === contentOf(work)) return 'unchanged';
+  work.id = before?.record.id ?? idOn(work.assetId, digest(key));
+  sorting.spool.add(siteId, { work, replacesOn: before?.record.assetId }, before ? undefined : key);
+  return before ? 'updated' : 'added';
 }
 
 async function classifySome(
@@ -91,39 +116,39 @@ async function classifySome(
   table: Table<HistoryColumns>,
   rows: Row<HistoryColumns>[],
 ): Promise<void> {
-  const { tally, spool } = sorting;
-  const keyed = rows.flatMap((row) => {
+  const { db, tally, spool } = sorting;
+  const identified = rows.flatMap((row) => {
     try {
-      return { row, id: idFor(sorting, row) };
+      return identify(sorting, row);
     } catch (thrown) {
       table.problems.note(row.number, thrown, row.rejected);
       return [];
     }
   });
   // An export gives work that was recorded in the app its own id as its reference.
-  const stored = await sorting.find(
-    keyed.flatMap(({ row, id }) => (row.values.reference ? [id, row.values.reference] : id)),
+  const byId = await historiesById(
+    db,
+    identified.map(({ row, key }) => row.values.reference ?? key),
+  );
+  const byReference = await historiesByReference(
+    db,
+    identified.flatMap(({ key, placed }) => (placed ? [] : key)),
   );
 
-  for (const { row, id } of keyed) {
-    if (stored.has(row.values.reference ?? '')) {
-      remark(sorting, 'Histories recorded in the app, which an import never changes');
+  for (const one of identified) {
+    const { row, key, placed } = one;
+    if (byId.has(row.values.reference ?? key)) {
+      if (!placed) remark(sorting, 'Histories recorded in the app, which an import never changes');
       tally.unchanged += 1;
-      continue;
-    }
-    try {
-      const before = stored.get(id);
-      const { siteId, work } = workFrom(sorting, row.values, before);
-      const outcome = !before
-        ? 'added'
-        : contentOf(before.record) === contentOf(work)
-          ? 'unchanged'
-          : 'updated';
-      tally[outcome] += 1;
-      if (outcome !== 'unchanged' && table.problems.count === 0)
-        spool.add({ siteId, work: { id, ...work }, replacesOn: before?.record.assetId });
-    } catch (thrown) {
-      table.problems.note(row.number, thrown, row.rejected);
+    } else if (placed) {
+      spool.add(placed.siteId, placed);
+      tally.added += 1;
+    } else {
+      try {
+        tally[classifyReferenced(sorting, one, byReference.get(key))] += 1;
+      } catch (thrown) {
+        table.problems.note(row.number, thrown, row.rejected);
+      }
     }
   }
 }

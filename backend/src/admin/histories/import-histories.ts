@@ -1,8 +1,8 @@
-import { type AssetSummary, importedHistory, SummaryBuilder } from '@millwright/domain';
+import { type AssetSummary, importedHistory, type Site, SummaryBuilder } from '@millwright/domain';
 import { sql } from 'kysely';
 
 import type { Store } from '../../db/store';
-import type { TimelineRow } from '../../db/tables';
+import type { Db, TimelineRow } from '../../db/tables';
 import { lockSites } from '../../records/write';
 import { timelineRow } from '../../timeline/rows';
 import type { Catalogue } from '../import/catalogue';
@@ -12,78 +12,87 @@ import { progressOf } from '../import/progress';
 import type { Table } from '../import/table';
 import type { HistoryColumns } from '../kinds/histories';
 import { newTally, type Tally } from '../kinds/kind';
-import { Batch } from './batch';
+import { Batch, rowsPerStep } from './batch';
 import { classifyHistories } from './classify';
 import { Spool } from './spool';
-import { findHistories } from './stored';
-import { foldAsset } from './summaries';
+import { foldImported, summaryWrite, withRecorded } from './summaries';
 
-const rowsPerStep = 4000;
-
-/** By asset id. An asset that loses a history has no summary here, and is folded afresh. */
-type Summaries = Map<string, { siteId: string; summary?: AssetSummary }>;
-
-/** Writes the spooled rows, adding each to the summary that its asset had when the import began. */
-async function stageAll(
-  batch: Batch,
-  spool: Spool,
-  catalogue: Catalogue,
-  progress: (done: number) => void,
-): Promise<Summaries> {
-  const summaries: Summaries = new Map();
-  const losers: Summaries = new Map();
-  const [rows, replacedIds]: [TimelineRow[], string[]] = [[], []];
-  let asset: { id: string; siteId: string; builder: SummaryBuilder } | undefined;
-  const finishAsset = (): unknown =>
-    asset && summaries.set(asset.id, { siteId: asset.siteId, summary: asset.builder.build(asset.id) });
-  let done = 0;
-
-  for (const { siteId, work, replacesOn } of spool.byAsset()) {
-    if (asset?.id !== work.assetId) {
-      finishAsset();
-      const builder = new SummaryBuilder(catalogue.site(siteId).timeZone);
-      asset = {
-        id: work.assetId,
-        siteId,
-        builder: builder.addSummary(catalogue.get(siteId, 'assetSummary', work.assetId)),
-      };
-    }
-    const history = importedHistory(work);
-    asset.builder.addHistory(history);
-    if (replacesOn) {
-      losers.set(replacesOn, { siteId });
-      replacedIds.push(history.id);
-    }
-    if (rows.push(timelineRow(siteId, 'workHistory', history, batch.number)) < rowsPerStep) continue;
-    await batch.stage(rows.splice(0), replacedIds.splice(0));
-    progress((done += rowsPerStep));
-  }
-  finishAsset();
-  if (rows.length > 0) await batch.stage(rows, replacedIds);
-  return new Map([...summaries, ...losers]);
+/** What an import does to the summaries, by asset id. */
+interface Effects {
+  gains: Map<string, AssetSummary>;
+  /** Assets that lose a history to a correction. */
+  losers: Set<string>;
 }
 
-async function publish(store: Store, batch: Batch, snapshot: Snapshot, summaries: Summaries): Promise<void> {
-  const { catalogue } = snapshot;
-  const planned: { id: string; siteId: string; record: AssetSummary; before?: AssetSummary }[] = [];
-  for (const [id, { siteId, summary }] of summaries) {
-    const record = summary ?? (await foldAsset(store.db, catalogue.site(siteId), id, batch.number));
-    planned.push({ id, siteId, record, before: catalogue.get(siteId, 'assetSummary', id) });
+type SiteOfAsset = (assetId: string) => Site;
+
+function sitesOfAssets(catalogue: Catalogue): SiteOfAsset {
+  const sites = new Map(
+    catalogue.all('asset').map(({ siteId, record }) => [record.id, catalogue.site(siteId)]),
+  );
+  return (assetId) => sites.get(assetId) as Site;
+}
+
+/** The spooled rows as the timeline stores them. Fills in `effects` as it goes. */
+function* timelineRows(
+  spool: Spool,
+  batch: Batch,
+  siteOf: SiteOfAsset,
+  effects: Effects,
+): Generator<TimelineRow> {
+  let asset: { id: string; site: Site; gain: SummaryBuilder } | undefined;
+  const finishAsset = (): unknown => asset && effects.gains.set(asset.id, asset.gain.build(asset.id));
+
+  for (const { work, replacesOn } of spool.byAsset()) {
+    if (asset?.id !== work.assetId) {
+      finishAsset();
+      const site = siteOf(work.assetId);
+      asset = { id: work.assetId, site, gain: new SummaryBuilder(site.timeZone) };
+    }
+    const history = importedHistory(work);
+    asset.gain.addHistory(history);
+    if (replacesOn) effects.losers.add(replacesOn);
+    yield timelineRow(asset.site.id, 'workHistory', history, batch.number);
   }
-  const siteIds = new Set(planned.map(({ siteId }) => siteId));
+  finishAsset();
+}
+
+/** Works the summaries out beforehand, so that the lock is held only to redo those with work approved meanwhile. */
+async function publish(
+  store: Store,
+  batch: Batch,
+  snapshot: Snapshot,
+  siteOf: SiteOfAsset,
+  { gains, losers }: Effects,
+): Promise<void> {
+  const { catalogue } = snapshot;
+  const storedSummary = (id: string): AssetSummary | undefined =>
+    catalogue.get(siteOf(id).id, 'assetSummary', id);
+  const refolded = new Map<string, AssetSummary>();
+  for (const id of losers) refolded.set(id, await foldImported(store.db, siteOf(id), id, batch.number));
+
+  async function summaryOf(db: Db, id: string): Promise<AssetSummary> {
+    const [site, imported, stored, gain] = [siteOf(id), refolded.get(id), storedSummary(id), gains.get(id)];
+    if (imported) return withRecorded(db, site, imported);
+    if (gain && !stored) return gain;
+    return new SummaryBuilder(site.timeZone).addSummary(stored).addSummary(gain).build(id);
+  }
+
+  await catchUp(store.db, snapshot, ['assetSummary']);
+  const planned: { id: string; record: AssetSummary; before?: AssetSummary }[] = [];
+  for (const id of new Set([...gains.keys(), ...losers]))
+    planned.push({ id, before: storedSummary(id), record: await summaryOf(store.db, id) });
+  const siteIds = new Set(planned.map(({ id }) => siteOf(id).id));
 
   await lockSites(store, [...siteIds], async ({ db, write }) => {
     await catchUp(db, snapshot, ['assetSummary']);
-    for (const asset of planned) {
-      const approvedMeanwhile = catalogue.get(asset.siteId, 'assetSummary', asset.id) !== asset.before;
-      if (approvedMeanwhile)
-        asset.record = await foldAsset(db, catalogue.site(asset.siteId), asset.id, batch.number);
-    }
+    for (const asset of planned)
+      if (storedSummary(asset.id) !== asset.before) asset.record = await summaryOf(db, asset.id);
     for (const siteId of siteIds) {
-      const own = planned.filter((asset) => asset.siteId === siteId);
+      const own = planned.filter(({ id }) => siteOf(id).id === siteId);
       await write(
         siteId,
-        own.map(({ id, record }) => ({ entity: 'assetSummary', id, record })),
+        own.map(({ record }) => summaryWrite(record)),
       );
     }
     await batch.publish(db);
@@ -102,29 +111,27 @@ export async function importHistories(
   try {
     await classifyHistories(table, {
       ...result,
+      db: store.db,
       catalogue,
       spool,
       site: siteNamed(catalogue, options.site),
-      find: (ids) => findHistories(store.db, ids),
-      progress: progressOf('Checked', table.rowCount, options.say),
+      progress: progressOf('Checked', undefined, options.say),
     });
     table.problems.throwIfAny();
     if (options.dryRun) return result;
 
-    const { added, updated } = result.tally;
+    const changed = result.tally.added + result.tally.updated;
+    const siteOf = sitesOfAssets(catalogue);
+    const effects: Effects = { gains: new Map(), losers: new Set() };
     const batch = await Batch.begin(store);
-    const summaries = await stageAll(
-      batch,
-      spool,
-      catalogue,
-      progressOf('Written', added + updated, options.say),
-    );
-    await batch.finishStaging();
-    if (store.engine === 'postgres' && added + updated > rowsPerStep)
-      await sql`analyze timeline`.execute(store.db);
-    if (summaries.size > 0) await publish(store, batch, snapshot, summaries);
-    for (const ids of spool.replacedIds(rowsPerStep)) await batch.tidy(ids);
-    await batch.end();
+    await batch.stage(timelineRows(spool, batch, siteOf, effects), spool, {
+      written: progressOf('Written', changed, options.say),
+      listed: progressOf('Indexed', changed, options.say),
+    });
+    if (store.engine === 'postgres' && changed > rowsPerStep)
+      await sql`analyze timeline, shortlists, history_references`.execute(store.db);
+    if (changed > 0) await publish(store, batch, snapshot, siteOf, effects);
+    await batch.end(spool.replacedIds());
     return result;
   } finally {
     spool.close();

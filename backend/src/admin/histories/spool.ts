@@ -1,26 +1,56 @@
 import type { PastWork } from '@millwright/domain';
 import Database from 'better-sqlite3';
 
+import type { HistoryReferenceRow, ShortlistRow } from '../../db/tables';
+import { positionOf, siteList } from '../../timeline/rows';
+
 export interface SpooledHistory {
-  siteId: string;
   work: PastWork;
   /** If it corrects a stored history, the asset that that one is on. */
   replacesOn?: string;
 }
 
-/** A scratch database that keeps a long file's rows out of memory. SQLite deletes it, even after a kill. */
+type Stored = [
+  assetId: string,
+  completedAt: string,
+  id: string,
+  reference: string | null,
+  description: string,
+  cause: string | null,
+  actionTaken: string | null,
+  downtimeMinutes: number,
+  cost: string,
+  planned: number,
+  replacesOn: string | null,
+];
+
+const historyColumns =
+  'asset_id, completed_at, id, reference, description, cause, action, downtime, cost, planned, replaces_on';
+
+/**
+ * A scratch database that keeps a long file's rows out of memory. SQLite deletes it, even after a kill.
+ * It gives them back in the order of each table that they go into. Written in any other order, every
+ * step would touch pages all over that table, and the time would grow far faster than the file.
+ */
 export class Spool {
+  // Keys arrive in no order, so they have a cache of their own that holds most of them.
   private readonly db = new Database('').exec(`
+    pragma page_size = 16384;
     pragma journal_mode = off;
     pragma cache_size = -8000;
-    create table seen (key text primary key, first_row integer, times integer) without rowid;
-    create table history (asset_id text, completed_at text, replaced_id text, data text);
+    create table history (site_id, new_key, ${historyColumns});
+    attach '' as keys;
+    pragma keys.journal_mode = off;
+    pragma keys.cache_size = -48000;
+    create table keys.seen (key primary key, first_row, times) without rowid;
     begin`);
   private readonly insertKey = this.db.prepare('insert or ignore into seen values (?, ?, 1)');
   private readonly countKey = this.db.prepare<[string], { firstRow: number; times: number }>(
     'update seen set times = times + 1 where key = ? returning first_row as firstRow, times',
   );
-  private readonly insertHistory = this.db.prepare('insert into history values (?, ?, ?, ?)');
+  private readonly insertHistory = this.db.prepare<[siteId: string, newKey: string | null, ...Stored]>(
+    `insert into history values (?, ?, ${historyColumns.replace(/\w+/g, '?')})`,
+  );
 
   /** Counts one more row with this key. */
   see(key: string, row: number): { firstRow: number; times: number } {
@@ -28,25 +58,71 @@ export class Spool {
     return repeat ?? { firstRow: row, times: 1 };
   }
 
-  add(history: SpooledHistory): void {
-    const { id, assetId, completedAt } = history.work;
-    this.insertHistory.run(assetId, completedAt, history.replacesOn ? id : null, JSON.stringify(history));
+  /** `newKey` is the key of a reference that the store does not know yet. */
+  add(siteId: string, { work, replacesOn }: SpooledHistory, newKey?: string): void {
+    this.insertHistory.run(
+      siteId,
+      newKey ?? null,
+      work.assetId,
+      work.completedAt,
+      work.id,
+      work.reference ?? null,
+      work.description,
+      work.cause ?? null,
+      work.actionTaken ?? null,
+      work.downtimeMinutes,
+      work.cost,
+      Number(work.planned),
+      replacesOn ?? null,
+    );
   }
 
-  /** In the order of the store's own index, which is by far the quickest order to write them in. */
   *byAsset(): Generator<SpooledHistory> {
-    const rows = this.db.prepare<[], string>('select data from history order by asset_id, completed_at');
-    for (const data of rows.pluck().iterate()) yield JSON.parse(data);
+    for (const row of this.read<Stored>(`select ${historyColumns} from history order by 1, 2`)) {
+      const [assetId, completedAt, id, reference, description, cause, action, minutes, cost, planned] = row;
+      const work = {
+        id,
+        reference: reference ?? undefined,
+        assetId,
+        completedAt,
+        description,
+        cause: cause ?? undefined,
+        actionTaken: action ?? undefined,
+        downtimeMinutes: minutes,
+        cost,
+        planned: planned === 1,
+      };
+      yield { work, replacesOn: row[10] ?? undefined };
+    }
   }
 
-  *replacedIds(perPage: number): Generator<string[]> {
-    const page: string[] = [];
-    const ids = this.db.prepare<[], string>('select replaced_id from history where replaced_id is not null');
-    for (const id of ids.pluck().iterate()) if (page.push(id) === perPage) yield page.splice(0);
-    if (page.length > 0) yield page;
+  *siteListRows(batch: number): Generator<ShortlistRow> {
+    const entity = 'workHistory';
+    for (const [site_id, planned, at, id] of this.read<[string, number, string, string]>(
+      'select site_id, planned, completed_at, id from history order by 1, 2, 3, 4',
+    )) {
+      const list = siteList(site_id, planned ? 'job' : 'direct');
+      yield { list, position: positionOf(at, id, entity), site_id, entity, id, batch };
+    }
+  }
+
+  *newReferences(): Generator<HistoryReferenceRow> {
+    for (const [reference, history_id] of this.read<[string, string]>(
+      'select new_key, id from history where new_key is not null order by 1',
+    ))
+      yield { reference, history_id };
+  }
+
+  *replacedIds(): Generator<string> {
+    for (const [id] of this.read<[string]>('select id from history where replaces_on is not null order by 1'))
+      yield id;
   }
 
   close(): void {
     this.db.close();
+  }
+
+  private read<Row>(query: string): Iterable<Row> {
+    return this.db.prepare<[], Row>(query).raw().iterate();
   }
 }

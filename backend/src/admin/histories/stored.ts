@@ -1,23 +1,35 @@
 import type { WorkHistory } from '@millwright/domain';
 
 import { forKeys } from '../../db/bulk';
-import type { Db } from '../../db/tables';
+import type { Db, TimelineRow } from '../../db/tables';
 import { isPublished } from '../../timeline/rows';
 import type { Placed } from '../import/catalogue';
 
 const pageSize = 2000;
 
+export type StoredHistories = Map<string, Placed<'workHistory'>>;
+
+const byKey = (rows: (Pick<TimelineRow, 'site_id' | 'data'> & { key: string })[]): StoredHistories =>
+  new Map(rows.map(({ key, site_id, data }) => [key, { siteId: site_id, record: JSON.parse(data) }]));
+
 /** Imported or recorded in the app, at any site. */
-export async function findHistories(
-  db: Db,
-  ids: readonly string[],
-): Promise<Map<string, Placed<'workHistory'>>> {
+export async function historiesById(db: Db, ids: readonly string[]): Promise<StoredHistories> {
   const histories = db
     .selectFrom('timeline')
-    .select(['id', 'site_id', 'data'])
-    .where('entity', '=', 'workHistory');
-  const rows = await forKeys(ids, (some) => histories.where('id', 'in', some).where(isPublished));
-  return new Map(rows.map(({ id, site_id, data }) => [id, { siteId: site_id, record: JSON.parse(data) }]));
+    .select(['id as key', 'site_id', 'data'])
+    .where('entity', '=', 'workHistory')
+    .where(isPublished);
+  return byKey(await forKeys(ids, (some) => histories.where('id', 'in', some)));
+}
+
+export async function historiesByReference(db: Db, keys: readonly string[]): Promise<StoredHistories> {
+  const histories = db
+    .selectFrom('history_references')
+    .innerJoin('timeline', 'id', 'history_id')
+    .select(['reference as key', 'site_id', 'data'])
+    .where('entity', '=', 'workHistory')
+    .where(isPublished);
+  return byKey(await forKeys(keys, (some) => histories.where('reference', 'in', some)));
 }
 
 /** An asset's approved histories, oldest first: as they show now, or as they will once `batch` is published. */

@@ -44,11 +44,15 @@ export async function catchUp(
   for (const [siteId, version] of versions) {
     const rows = await db
       .selectFrom('records')
-      .select(recordColumns)
+      .select([...recordColumns, 'version'])
       .where('state', 'in', ['live', 'gone'])
       .where('site_id', '=', siteId)
       .where('version', '>', version)
       .execute();
+    versions.set(
+      siteId,
+      rows.reduce((latest, row) => Math.max(latest, row.version), version),
+    );
     const relevant = rows.filter(({ entity }) => entities.includes(entity));
     load(catalogue, relevant);
     changed ||= relevant.length > 0;

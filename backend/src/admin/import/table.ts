@@ -13,6 +13,8 @@ import { counted, Problems } from './problems';
 export interface TableOptions extends HeaderOptions {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
+  /** Hears what was assumed or left out in reading the file. */
+  say?: (line: string) => void;
 }
 
 export interface Row<C extends Columns> {
@@ -23,9 +25,6 @@ export interface Row<C extends Columns> {
 }
 
 export interface Table<C extends Columns> {
-  rowCount: number;
-  /** What was assumed or left out in reading the file. */
-  notes: string[];
   problems: Problems;
   /** Leaves out rows that lack a value which every row needs. */
   rows(): AsyncIterable<Row<C>>;
@@ -40,29 +39,29 @@ interface PlacedColumn {
 /** Spreadsheets like to save every empty row that they have. */
 const blankRowsAllowed = 1_100_000;
 
-async function* dataRows({ sheet, rowNumber, headings }: Header): AsyncGenerator<SheetRow> {
-  let blankRows = 0;
+async function* dataRows({ sheet, rowNumber, headings }: Header, rowLimit: number): AsyncGenerator<SheetRow> {
+  let [filledRows, blankRows] = [0, 0];
   for await (const row of sheet.rows()) {
     if (row.number <= rowNumber) continue;
     const repeatsHeader = headings.every((heading, place) => (row.cells[place] ?? '') === heading);
-    if (!repeatsHeader && !row.cells.every(isBlank)) yield row;
-    else if (++blankRows > blankRowsAllowed)
+    if (!repeatsHeader && !row.cells.every(isBlank)) {
+      if (++filledRows > rowLimit)
+        throw new Error(`The file has more than the limit of ${counted(rowLimit, 'row')}. Split it.`);
+      yield row;
+    } else if (++blankRows > blankRowsAllowed)
       throw new Error(`The file has more than ${counted(blankRowsAllowed, 'empty row')}.`);
   }
 }
 
-/** A first pass, to count the rows and see which decimal mark and date order they show. */
+/** Reads the whole file to see which decimal mark and date order it shows. */
 async function survey(
   header: Header,
   columns: PlacedColumn[],
   rowLimit: number,
-): Promise<{ rowCount: number; mark?: DecimalMark; order?: DateOrder }> {
+): Promise<{ mark?: DecimalMark; order?: DateOrder }> {
   const marks = new Set<DecimalMark | undefined>();
   const orders = new Set<DateOrder | undefined>();
-  let rowCount = 0;
-  for await (const { cells } of dataRows(header)) {
-    if (++rowCount > rowLimit)
-      throw new Error(`The file has more than the limit of ${counted(rowLimit, 'row')}. Split it.`);
+  for await (const { cells } of dataRows(header, rowLimit)) {
     for (const { place, column } of columns) {
       const cell = cells[place];
       if (typeof cell !== 'string') continue;
@@ -70,7 +69,7 @@ async function survey(
       if (column.holds === 'dates') orders.add(orderShownBy(cell));
     }
   }
-  return { rowCount, mark: soleOne(marks), order: soleOne(orders) };
+  return { mark: soleOne(marks), order: soleOne(orders) };
 }
 
 function soleOne<T>(shown: Set<T | undefined>): T | undefined {
@@ -91,46 +90,37 @@ function readCell(cell: Cell, column: Column, notation: Notation): unknown {
   return column.need === 'always' ? reject('is empty') : null;
 }
 
-async function* rowsOf<C extends Columns>(
-  header: Header,
+/** Problems are returned rather than noted, since the row may be read again in another notation. */
+function readCells(
+  cells: Cell[],
   columns: PlacedColumn[],
   notation: Notation,
-  problems: Problems,
-): AsyncGenerator<Row<C>> {
-  const isText = header.sheet.name === undefined;
-  const named = header.headings.findLastIndex(Boolean) + 1;
-  let usualWidth: number | undefined;
-
-  for await (const { number, cells } of dataRows(header)) {
-    // A separator inside an unquoted cell, or a line cut short, would put values in the wrong columns.
-    const fits = cells.length >= named && cells.slice(header.headings.length).every(isBlank);
-    if (fits) usualWidth ??= cells.length;
-    if (isText && (!fits || cells.length > Math.max(usualWidth ?? 0, header.headings.length))) {
-      const advice =
-        cells.length > named ? '. Put quotation marks around a cell that holds the separator' : '';
-      problems.add(
-        number,
-        undefined,
-        `has ${counted(cells.length, 'cell')}, but the header has ${named}${advice}`,
-      );
-      continue;
+): { values: Record<string, unknown>; failures: (PlacedColumn & { message: string })[] } {
+  const values: Record<string, unknown> = {};
+  const failures = [];
+  for (const placed of columns) {
+    try {
+      values[placed.name] = readCell(cells[placed.place] ?? '', placed.column, notation);
+    } catch (thrown) {
+      if (!(thrown instanceof CellProblem)) throw thrown;
+      failures.push({ ...placed, message: thrown.message });
     }
-
-    const values: Record<string, unknown> = {};
-    const rejected: string[] = [];
-    let usable = true;
-    for (const { name, place, column } of columns) {
-      try {
-        values[name] = readCell(cells[place] ?? '', column, notation);
-      } catch (thrown) {
-        if (!(thrown instanceof CellProblem)) throw thrown;
-        problems.add(number, name, thrown.message);
-        rejected.push(name);
-        usable &&= column.need !== 'always';
-      }
-    }
-    if (usable) yield { number, values: values as Values<C>, rejected };
   }
+  return { values, failures };
+}
+
+/** In text, a separator inside an unquoted cell, or a line cut short, would put values in the wrong columns. */
+function widthChecker({ sheet, headings }: Header): (cells: Cell[]) => string | undefined {
+  if (sheet.name !== undefined) return () => undefined;
+  const named = headings.findLastIndex(Boolean) + 1;
+  let usualWidth: number | undefined;
+  return (cells) => {
+    const fits = cells.length >= named && cells.slice(headings.length).every(isBlank);
+    if (fits) usualWidth ??= cells.length;
+    if (fits && cells.length <= Math.max(usualWidth ?? 0, headings.length)) return undefined;
+    const advice = cells.length > named ? '. Put quotation marks around a cell that holds the separator' : '';
+    return `has ${counted(cells.length, 'cell')}, but the header has ${named}${advice}`;
+  };
 }
 
 export async function readTable<C extends Columns>(
@@ -138,28 +128,51 @@ export async function readTable<C extends Columns>(
   kind: { name: string; columns: C; rowLimit: number },
   options: TableOptions,
 ): Promise<Table<C>> {
+  const { decimalMark, dateOrder, say } = options;
   const header = await findHeader(file.sheets, kind, options);
   const { headings, places } = header;
   const columns = [...places].map(([name, place]) => ({ name, place, column: kind.columns[name] as Column }));
-  const { rowCount, mark, order } = await survey(header, columns, kind.rowLimit);
-  requireNoMerges(header, columns);
 
   const ignored = headings.filter(
     (heading, place) => heading && !columns.some((used) => used.place === place),
   );
-  const notes = [
-    file.assumedEncoding && `Read as ${file.assumedEncoding} text. If letters look wrong, add --encoding.`,
-    ignored.length > 0 && `Columns not imported: ${ignored.slice(0, 40).map(quoted).join(', ')}.`,
-    order && !options.dateOrder && `Dates were read in ${order} order, the only one that fits them all.`,
-  ].filter((note) => typeof note === 'string');
+  if (file.assumedEncoding)
+    say?.(`Read as ${file.assumedEncoding} text. If letters look wrong, add --encoding.`);
+  if (ignored.length > 0) say?.(`Columns not imported: ${ignored.slice(0, 40).map(quoted).join(', ')}.`);
 
   const problems = new Problems((name) => {
     const heading = headings[places.get(name) ?? -1] ?? name;
     return heading === name ? name : `${quoted(heading)} (${name})`;
   });
-  const notation: Notation = {
-    decimalMark: options.decimalMark ?? mark,
-    readDate: dateReader(options.dateOrder ?? order, options.dateOrder !== undefined),
-  };
-  return { rowCount, notes, problems, rows: () => rowsOf<C>(header, columns, notation, problems) };
+
+  const stated: Notation = { decimalMark, readDate: dateReader(dateOrder, dateOrder !== undefined) };
+  async function notationShown(): Promise<Notation> {
+    const { mark, order } = await survey(header, columns, kind.rowLimit);
+    if (!order || dateOrder) return { ...stated, decimalMark: decimalMark ?? mark };
+    say?.(`Dates were read in ${order} order, the only one that fits them all.`);
+    return { decimalMark: decimalMark ?? mark, readDate: dateReader(order, false) };
+  }
+
+  async function* rows(): AsyncGenerator<Row<C>> {
+    const widthProblem = widthChecker(header);
+    let shown: Notation | undefined;
+    for await (const { number, cells } of dataRows(header, kind.rowLimit)) {
+      const misfit = widthProblem(cells);
+      if (misfit) {
+        problems.add(number, undefined, misfit);
+        continue;
+      }
+      let { values, failures } = readCells(cells, columns, shown ?? stated);
+      // A survey is a second pass over the file, so it waits for a number or date that may need it.
+      if (!shown && failures.some(({ column }) => column.holds)) {
+        shown = await notationShown();
+        ({ values, failures } = readCells(cells, columns, shown));
+      }
+      for (const { name, message } of failures) problems.add(number, name, message);
+      if (!failures.some(({ column }) => column.need === 'always'))
+        yield { number, values: values as Values<C>, rejected: failures.map(({ name }) => name) };
+    }
+    requireNoMerges(header, columns);
+  }
+  return { problems, rows };
 }

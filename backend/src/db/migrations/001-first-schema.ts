@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { SchemaWording } from '../engine';
+
 /**
  * Each index starts with the column that only its own queries name. SQLite, having no statistics,
  * would otherwise take a scan of the whole site to be cheaper than a long list of keys.
  */
-export const firstSchema = (text: string): string[] => [
+export const firstSchema = ({ text, inKeyOrder }: SchemaWording): string[] => [
   `create table organisation (
     id integer primary key check (id = 1),
     epoch ${text} not null,
@@ -42,7 +44,6 @@ export const firstSchema = (text: string): string[] => [
     batch integer not null,
     replaced_in integer,
     asset_id ${text} not null,
-    site_list ${text},
     position ${text} not null,
     kind ${text} not null,
     status ${text},
@@ -55,7 +56,6 @@ export const firstSchema = (text: string): string[] => [
     primary key (id, entity, site_id, batch)
   )`,
   `create index timeline_by_asset on timeline (asset_id, position, kind, is_repair, has_downtime)`,
-  `create index timeline_by_site on timeline (site_list, position) where site_list is not null`,
 
   `create table shortlists (
     list ${text} not null,
@@ -63,9 +63,12 @@ export const firstSchema = (text: string): string[] => [
     site_id ${text} not null,
     entity ${text} not null,
     id ${text} not null,
-    primary key (list, position)
-  )`,
-  `create index shortlists_by_record on shortlists (id)`,
+    batch integer not null,
+    primary key (list, position, batch)
+  ) ${inKeyOrder}`,
+  `create index shortlists_by_record on shortlists (id) where batch = 0`,
+
+  `create table history_references (reference ${text} primary key, history_id ${text} not null) ${inKeyOrder}`,
 
   `create table receipts (
     change_id ${text} not null,
