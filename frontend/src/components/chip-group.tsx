@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme/tokens';
 import { Chip, type ChipProps } from './chip';
+import { Columns } from './columns';
 import { Field } from './field';
 
 export interface ChipOption<Value> extends Pick<ChipProps, 'label' | 'tone' | 'icon' | 'disabled'> {
@@ -16,6 +17,8 @@ export interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** One line that scrolls across the whole screen, instead of wrapping. */
   scroll?: boolean;
+  /** Makes the chips equally wide and fills the row with them. It is the narrowest that one may get. */
+  even?: number;
   error?: string;
   children?: ReactNode;
 }
@@ -27,20 +30,16 @@ export function ChipGroup<Value>({
   value,
   onChange,
   scroll = false,
+  even,
   error,
   children,
 }: ChipGroupProps<Value>): ReactElement {
+  const radios = options.map(({ value: option, ...chip }) => (
+    <Chip key={String(option)} {...chip} radio selected={option === value} onPress={() => onChange(option)} />
+  ));
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapped]}>
-      {options.map(({ value: option, ...chip }) => (
-        <Chip
-          key={String(option)}
-          {...chip}
-          radio
-          selected={option === value}
-          onPress={() => onChange(option)}
-        />
-      ))}
+    <View role="radiogroup" aria-label={label} style={!even && [styles.chips, !scroll && styles.wrapped]}>
+      {even ? <Columns minWidth={even}>{radios}</Columns> : radios}
       {children}
     </View>
   );

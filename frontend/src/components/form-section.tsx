@@ -9,9 +9,9 @@ export function FormSection({
   title,
   children,
   ...rest
-}: SectionProps & { step: number }): ReactElement {
+}: SectionProps & { step?: number }): ReactElement {
   return (
-    <Section title={`${step} · ${title}`} {...rest}>
+    <Section title={step ? `${step} · ${title}` : title} {...rest}>
       <Card style={styles.card}>{children}</Card>
     </Section>
   );

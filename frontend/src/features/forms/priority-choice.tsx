@@ -15,5 +15,5 @@ export function PriorityChoice<Values extends FieldValues, Output = Values>(
 ): ReactElement {
   const { t } = useTranslation('work');
   const options = priorities.map((value) => ({ value, label: priorityLabel(value) }));
-  return <FormChoice {...binding} label={t('form.priority')} options={options} />;
+  return <FormChoice {...binding} label={t('form.priority')} options={options} even={120} />;
 }

@@ -72,6 +72,7 @@ export function ChecklistForm({ asset, sop }: { asset: Asset; sop: Sop }): React
               label={text}
               showLabel={false}
               options={options}
+              even={60}
             />
             {checks[index]?.result ? (
               <FormTextField

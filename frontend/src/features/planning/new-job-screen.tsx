@@ -13,8 +13,8 @@ import { useDraftForm } from '@/src/data/use-draft-form';
 import { useSubmit } from '@/src/data/use-submit';
 import { uuid } from '@/src/device/uuid';
 import { AssetField } from '@/src/features/assets/asset-field';
-import { passesSchema } from '@/src/features/forms/passes-schema';
 import { requiredText } from '@/src/features/forms/typed-fields';
+import { useFormCheck } from '@/src/features/forms/use-form-check';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { i18n } from '@/src/i18n';
 import { PlanFields, planSchema } from './plan-fields';
@@ -37,6 +37,7 @@ export function NewJobScreen({ assetId = '' }: { assetId?: string }): ReactEleme
     defaultValues: { assetId, sopId: '', description: '', assigneeIds: [], priority: 3, dueAt: '' },
   });
   const { control } = form;
+  const { scrollRef, passes } = useFormCheck(form, 'assetId');
   const asset = useController({ control, name: 'assetId' });
   const sop = useController({ control, name: 'sopId' }).field;
 
@@ -63,7 +64,20 @@ export function NewJobScreen({ assetId = '' }: { assetId?: string }): ReactEleme
   }
 
   return (
-    <Screen title={t('create.title')}>
+    <Screen
+      title={t('create.title')}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {error ? <Notice tone="error" message={error} /> : null}
+          <SignButton
+            label={t('create.submit')}
+            validate={async () => (await passes()) && check(creation(uuid()))}
+            onSigned={save}
+          />
+        </>
+      }
+    >
       <FormSection step={1} title={t('create.equipment')}>
         <AssetField
           value={asset.field.value}
@@ -80,12 +94,6 @@ export function NewJobScreen({ assetId = '' }: { assetId?: string }): ReactEleme
           <PlanFields dueOptional />
         </FormProvider>
       </FormSection>
-      {error ? <Notice tone="error" message={error} /> : null}
-      <SignButton
-        label={t('create.submit')}
-        validate={async () => (await passesSchema(form)) && check(creation(uuid()))}
-        onSigned={save}
-      />
     </Screen>
   );
 }

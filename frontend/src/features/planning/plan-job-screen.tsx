@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/src/components/card';
+import { FormSection } from '@/src/components/form-section';
 import { HeroCard } from '@/src/components/hero-card';
 import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
@@ -107,9 +107,9 @@ function PlanForm({ job, draftKey }: { job: WorkOrder; draftKey: string }): Reac
 
   return (
     <FormProvider {...form}>
-      <Card>
+      <FormSection title={t('create.plan')}>
         <PlanFields />
-      </Card>
+      </FormSection>
       {problem ? <Notice tone="error" message={problem} /> : null}
       <SignButton label={t('plan.submit')} validate={validate} onSigned={save} />
     </FormProvider>

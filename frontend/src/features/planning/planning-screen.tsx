@@ -76,7 +76,9 @@ export function PlanningScreen(): ReactElement {
       title={t('title')}
       total={lists[view].length}
       search={{ value: query, onChange: setQuery, placeholder: t('search') }}
-      filters={<ChipGroup label={t('show')} options={options} value={view} onChange={setView} />}
+      listHeader={
+        <ChipGroup even={130} label={t('show')} options={options} value={view} onChange={setView} />
+      }
       items={found}
       keyOf={({ id }) => id}
       extraData={view}

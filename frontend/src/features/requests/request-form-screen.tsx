@@ -20,7 +20,7 @@ import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { useFileStore } from '@/src/features/attachments/use-file-store';
 import { PriorityChoice } from '@/src/features/forms/priority-choice';
 import { requiredText } from '@/src/features/forms/typed-fields';
-import { passesSchema } from '@/src/features/forms/passes-schema';
+import { useFormCheck } from '@/src/features/forms/use-form-check';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { i18n } from '@/src/i18n';
 
@@ -51,6 +51,7 @@ export function RequestFormScreen({
     defaultValues: { assetId, description, priority: 3, photoKeys: [] },
   });
   const { control } = form;
+  const { scrollRef, passes } = useFormCheck(form, 'assetId');
   const chosen = useController({ control, name: 'assetId' });
   const photos = useController({ control, name: 'photoKeys' }).field;
   const asset = useRecord('asset', chosen.field.value || undefined);
@@ -72,6 +73,18 @@ export function RequestFormScreen({
       title={t('title')}
       subtitle={t('form.subtitle')}
       pinned={<WarningBanner warnings={asset?.warnings ?? []} />}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {error ? <Notice tone="error" message={error} /> : null}
+          <SignButton
+            label={t('form.submit')}
+            reason={t('form.reason')}
+            validate={async () => (await passes()) && check(request(uuid()))}
+            onSigned={save}
+          />
+        </>
+      }
     >
       <FormSection step={1} title={t('form.equipment')}>
         <AssetField
@@ -109,13 +122,6 @@ export function RequestFormScreen({
           onAdd={(added) => photos.onChange([...photos.value, ...added.map(({ storageKey }) => storageKey)])}
         />
       </FormSection>
-      {error ? <Notice tone="error" message={error} /> : null}
-      <SignButton
-        label={t('form.submit')}
-        reason={t('form.reason')}
-        validate={async () => (await passesSchema(form)) && check(request(uuid()))}
-        onSigned={save}
-      />
     </Screen>
   );
 }

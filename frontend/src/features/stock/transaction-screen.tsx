@@ -1,13 +1,14 @@
-import type { Intent, Signature } from '@millwright/domain';
+import { availableOf, type Intent, type Signature } from '@millwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Card } from '@/src/components/card';
 import { ChipGroup } from '@/src/components/chip-group';
+import { FormSection } from '@/src/components/form-section';
 import { FormTextField } from '@/src/components/form-text-field';
 import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
+import { Section } from '@/src/components/section';
 import { SelectField } from '@/src/components/select-field';
 import { showToast } from '@/src/components/toast';
 import { useDraftForm } from '@/src/data/use-draft-form';
@@ -16,8 +17,8 @@ import { useAll, useList, useReady, useRecord } from '@/src/data/use-records';
 import { useSubmit } from '@/src/data/use-submit';
 import { uuid } from '@/src/device/uuid';
 import { inCodeOrder } from '@/src/features/assets/asset-listing';
-import { passesSchema } from '@/src/features/forms/passes-schema';
 import { requiredText, typedQuantity } from '@/src/features/forms/typed-fields';
+import { useFormCheck } from '@/src/features/forms/use-form-check';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { PartPickerSheet } from '@/src/features/work/part-picker-sheet';
@@ -53,6 +54,7 @@ export function TransactionScreen({
     defaultValues: { partId, type: 'issue', storeId: '', qty: '', jobId },
   });
   const { control } = form;
+  const { scrollRef, passes } = useFormCheck(form, 'partId');
   const partChoice = useController({ control, name: 'partId' });
   const storeChoice = useController({ control, name: 'storeId' });
   const type = useController({ control, name: 'type' }).field;
@@ -65,6 +67,7 @@ export function TransactionScreen({
   const storesReady = useReady('store');
   const suggestedStoreId = stores.length === 1 ? stores[0]?.id : fullestStore(levels)?.storeId;
   const storeId = storeChoice.field.value || (suggestedStoreId ?? '');
+  const level = levels.find((held) => held.storeId === storeId);
   const quantityRefused = refusalsOfQuantity.includes(refusal?.code ?? '');
 
   function choose(field: { onChange: (value: string) => void }, value: string): void {
@@ -80,7 +83,7 @@ export function TransactionScreen({
   async function validate(): Promise<boolean> {
     // The suggestion follows the stock, so it is fixed here: what is signed is the store that was shown.
     form.setValue('storeId', storeId);
-    return (await passesSchema(form)) && check(transaction());
+    return (await passes()) && check(transaction());
   }
 
   async function save(signature: Signature): Promise<void> {
@@ -94,14 +97,23 @@ export function TransactionScreen({
   return (
     <Screen
       title={t('form.title')}
+      subtitle={t('part.transact')}
+      scrollRef={scrollRef}
       footer={
-        <SignButton label={t('form.submit')} reason={t('form.reason')} validate={validate} onSigned={save} />
+        <>
+          {error && !quantityRefused && <Notice tone="error" message={error} />}
+          <SignButton
+            label={t('form.submit')}
+            reason={t('form.reason')}
+            validate={validate}
+            onSigned={save}
+          />
+        </>
       }
     >
       <AttentionNotice />
       {storesReady && stores.length === 0 && <Notice tone="warning" message={t('form.noStores')} />}
-      {error && !quantityRefused && <Notice tone="error" message={error} />}
-      <Card>
+      <FormSection step={1} title={t('form.what')}>
         <SelectField
           label={t('form.part')}
           value={part && `${part.code} · ${part.name}`}
@@ -112,6 +124,7 @@ export function TransactionScreen({
         />
         <ChipGroup
           showLabel
+          even={80}
           label={t('form.type')}
           options={types.map((value) => ({ value, label: t(`type.${value}`) }))}
           value={type.value}
@@ -122,9 +135,12 @@ export function TransactionScreen({
           name="qty"
           kind="decimal"
           label={part?.uom ? t('form.qtyIn', { uom: part.uom }) : t('form.qty')}
+          hint={level && t('form.available', { qty: format.quantity(availableOf(level), part?.uom) })}
           error={quantityRefused ? error : undefined}
           onChangeText={clearError}
         />
+      </FormSection>
+      <FormSection step={2} title={t('form.where')}>
         <ChipGroup
           showLabel
           label={t('form.store')}
@@ -138,8 +154,12 @@ export function TransactionScreen({
           onChange={(id) => choose(job, id)}
           hint={job.value && type.value === 'receipt' ? t('form.receiptToJob') : undefined}
         />
-      </Card>
-      {part && storeId !== '' && <StockFacts part={part} storeId={storeId} />}
+      </FormSection>
+      {part && storeId !== '' && (
+        <Section title={t('form.inStore')}>
+          <StockFacts part={part} storeId={storeId} />
+        </Section>
+      )}
       <PartPickerSheet
         open={picking}
         onClose={() => setPicking(false)}
