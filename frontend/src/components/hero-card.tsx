@@ -54,7 +54,7 @@ export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroC
 const styles = StyleSheet.create({
   card: { borderColor: tones.green.edge },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  subtitle: { flexGrow: 1, flexShrink: 1 },
+  subtitle: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   // The target keeps its full height and lends the spare to the card's padding.
   link: {
     minHeight: sizes.target,

@@ -35,7 +35,7 @@ export function ScreenHeader({
             variant={back ? 'heading' : 'title'}
             role="heading"
             aria-level={inPane ? 2 : 1}
-            numberOfLines={2}
+            numberOfLines={compact ? 2 : 3}
           >
             {title}
           </Text>

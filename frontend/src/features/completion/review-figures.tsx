@@ -106,6 +106,6 @@ function Line({ label, value, tone, details = [], testID }: LineProps): ReactEle
 const styles = StyleSheet.create({
   card: { gap: 10 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  label: { flex: 1, fontSize: 15 },
+  label: { flex: 1, minWidth: 0, fontSize: 15 },
   value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
