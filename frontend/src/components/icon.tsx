@@ -1,9 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useFonts } from 'expo-font';
+import { memo, type ReactElement } from 'react';
+import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
 import { colors } from '@/src/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Whether icons can be drawn. A browser fills them in when the font arrives, but a phone does not. */
+export function useIconFont(): boolean {
+  const [loaded, error] = useFonts(Ionicons.font);
+  return loaded || error !== null || Platform.OS === 'web';
+}
 
 interface IconProps {
   name: IconName;
@@ -11,11 +18,27 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration only: the control or text beside it carries the name. Its box holds its place while the font loads. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
+/**
+ * Decoration only: the control or text beside it carries the name.
+ * It draws the glyph itself, because the library's component looks for its font again on every mount.
+ */
+export const Icon = memo(function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={styleOf(size, color)}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
+});
+
+const styles = new Map<string, TextStyle>();
+
+/** A browser applies a registered style as a class, several times faster than one written in place. */
+function styleOf(size: number, color: string): TextStyle {
+  const key = `${size} ${color}`;
+  const box = { width: size, height: size, fontSize: size, lineHeight: size };
+  const style = styles.get(key) ?? StyleSheet.create({ glyph: { ...glyph, ...box, color } }).glyph;
+  styles.set(key, style);
+  return style;
 }
+
+const glyph: TextStyle = { fontFamily: Ionicons.getFontFamily(), flexShrink: 0, userSelect: 'none' };

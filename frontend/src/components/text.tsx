@@ -1,8 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { scaleText } from '@/src/theme/font-scale';
-import { fontCeilings, typeScale, type Tone } from '@/src/theme/tokens';
+import { colors, fontCeilings, typeScale, type Tone } from '@/src/theme/tokens';
 import { toneText } from '@/src/theme/tone-styles';
 import { TextCeiling } from './text-ceiling';
 
@@ -16,6 +15,7 @@ export interface TextProps extends NativeTextProps {
 
 const displayVariants: readonly TextVariant[] = ['title', 'heading', 'figure'];
 
+/** Not Paper's, whose styles are worked out afresh for each of a screen's hundred texts. */
 export function Text({
   variant = 'body',
   tone,
@@ -27,11 +27,12 @@ export function Text({
   const ownCeiling = fontCeilings[displayVariants.includes(variant) ? 'display' : 'content'];
   const ceiling = Math.min(maxFontSizeMultiplier ?? ownCeiling, use(TextCeiling));
   return (
-    <PaperText
+    <NativeText
       {...rest}
-      {...scaleText([styles[variant], shownTone && toneText[shownTone], style], ceiling)}
+      {...scaleText([styles[variant], shownTone ? toneText[shownTone] : ink.plain, style], ceiling)}
     />
   );
 }
 
 const styles = StyleSheet.create(typeScale);
+const ink = StyleSheet.create({ plain: { color: colors.text } });
