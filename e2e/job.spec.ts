@@ -281,6 +281,7 @@ test('the list filters, and on a tablet follows its jobs to their end', async ({
   const screen = new JobScreen(page);
   const rows = page.getByRole('button', { name: /WO-\d+/ });
   await expect(rows).toHaveText([/WO-900.*Overdue/, /WO-1042/, /WO-1043/]);
+  await erin.restart();
   await expect(screen.hero).toContainText('Tension belt');
 
   await page.getByRole('button', { name: /^Due date/ }).click();

@@ -16,7 +16,7 @@ import { ReturnedHistoryRow } from './returned-history-row';
 import { isJob, useMyWork, type MyWork } from './use-my-work';
 import { noFilter, WorkFilters } from './work-filters';
 
-const JobPane = onDemand(() => import('./job-screen').then(({ JobScreen }) => JobScreen));
+const JobPane = onDemand(() => import('./job-pane').then(({ JobScreen }) => JobScreen));
 
 const idOf = ({ id }: MyWork): string => id;
 const kindOf = (work: MyWork): string => (isJob(work) ? 'job' : 'history');
