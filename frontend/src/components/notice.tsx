@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { spacing, tones, type Tone } from '@/src/theme/tokens';
 import { Button } from './button';
 import { Card } from './card';
@@ -37,6 +38,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { accent, glyph } = looks[tone];
   const urgent = tone === 'error';
+  useAnnouncement(urgent && [title, message].filter(Boolean).join('. '));
   return (
     <Card tone={accent} testID={testID}>
       <View

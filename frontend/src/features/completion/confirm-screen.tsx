@@ -12,6 +12,7 @@ import { useTagLookup } from '@/src/data/use-tag-lookup';
 import { jobNumber } from '@/src/features/jobs/job-look';
 import type { Scan, Verdict } from '@/src/features/scanner/scan';
 import { Scanner } from '@/src/features/scanner/scanner';
+import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { completionDraftKey, emptyDraft, proofOf, withProof, type Proof } from './completion-draft';
 import { Emphasis } from './emphasis';
 import { JobGate, type StepProps } from './job-gate';
@@ -34,6 +35,12 @@ function Confirm({ job, asset, signed }: StepProps): ReactElement {
   const [mismatch, setMismatch] = useState<Mismatch>();
   const [overriding, setOverriding] = useState(false);
 
+  const name = assetLabel(asset);
+  const whereabouts = { asset: [name, asset.location].filter(Boolean).join(', ') };
+  const scanned = mismatch && t(`confirm.scanned.${mismatch.kind}`, { name: mismatch.name ?? '' });
+  const needed = t('confirm.need', whereabouts);
+  useAnnouncement(scanned && `${scanned} ${needed}`);
+
   if (signed) return <Redirect href={`/job/${job.id}/done`} />;
   if (confirmed || proofOf(draft, job, user.id, openedAt)) return <Redirect href={`/job/${job.id}/review`} />;
 
@@ -52,8 +59,6 @@ function Confirm({ job, asset, signed }: StepProps): ReactElement {
     return 'right';
   };
 
-  const name = assetLabel(asset);
-  const whereabouts = { asset: [name, asset.location].filter(Boolean).join(', ') };
   const guidance =
     asset.tagValues.length > 0 ? (
       <Emphasis sentence={t('confirm.aim', whereabouts)} name={name} />
@@ -72,13 +77,10 @@ function Confirm({ job, asset, signed }: StepProps): ReactElement {
         onScan={judge}
         paused={overriding}
         message={
-          mismatch ? (
+          scanned ? (
             <Notice tone="error" title={t('confirm.wrong')}>
-              <Emphasis
-                sentence={t(`confirm.scanned.${mismatch.kind}`, { name: mismatch.name ?? '' })}
-                name={mismatch.name}
-              />
-              <Emphasis sentence={t('confirm.need', whereabouts)} name={name} />
+              <Emphasis sentence={scanned} name={mismatch?.name} />
+              <Emphasis sentence={needed} name={name} />
             </Notice>
           ) : (
             guidance

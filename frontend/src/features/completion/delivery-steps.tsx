@@ -6,6 +6,7 @@ import { TimelineRow } from '@/src/components/timeline-row';
 import type { useDelivery } from '@/src/data/use-delivery';
 import { useFormat } from '@/src/data/use-format';
 import { useSyncStatus } from '@/src/data/use-sync-status';
+import { useAnnouncement } from '@/src/hooks/use-announcement';
 
 const journeyLooks = {
   received: { icon: 'cloud-done', tone: 'green' },
@@ -27,6 +28,8 @@ export function DeliverySteps({ delivery, history }: DeliveryStepsProps): ReactE
   const unsent = online ? 'sending' : 'waiting';
   const journey = delivery === 'unsent' ? unsent : delivery ? 'stuck' : 'received';
   const approver = history?.approvedBy;
+  useAnnouncement(t('done.saved'));
+  useAnnouncement(t(`done.${journey}`));
   return (
     <View role="status" aria-live="polite" testID="delivery-steps">
       <TimelineRow first icon="phone-portrait" title={t('done.saved')} subtitle={t('done.savedHint')} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
 import { Text } from '@/src/components/text';
 import { useList } from '@/src/data/use-records';
+import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { spacing } from '@/src/theme/tokens';
 
 interface CompleteFooterProps {
@@ -38,15 +39,22 @@ export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFoote
       : t('footer.missing', { tasks: names });
   }
 
+  const naming = showMissing && missing.length > 0;
+  useAnnouncement(naming ? named() : left());
   return (
     <>
-      {showMissing && missing.length > 0 && (
+      {naming && (
         <Text variant="label" tone="red" role="alert" aria-live="assertive" numberOfLines={3}>
           {named()}
         </Text>
       )}
       <View style={styles.bar}>
-        <Text variant="label" tone={missing.length > 0 ? 'amber' : 'neutral'} style={styles.left}>
+        <Text
+          variant="label"
+          tone={missing.length > 0 ? 'amber' : 'neutral'}
+          aria-live="polite"
+          style={styles.left}
+        >
           {left()}
         </Text>
         <Button icon="checkmark-done" label={t('footer.complete')} onPress={onComplete} />

@@ -53,6 +53,8 @@ export function TimerTile({ job, timer: { running, toggle }, hasWarnings }: Time
     <FigureTile
       {...tile}
       tone={tone}
+      // A name that ticked would be read out again every second.
+      spoken={running && `${tile.label} ${t(whileRunning)}`}
       value={<TimerDigits variant="figure" tone={tone} startAt={running?.startAt} baseMs={totalMs(own)} />}
       caption={t(running ? whileRunning : atRest)}
     />
