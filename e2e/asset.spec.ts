@@ -152,6 +152,7 @@ test("the history pages, searches, opens from a figure, prints and takes in a co
     await sheet.getByLabel('To', { exact: true }).fill(daysAgo(5));
   });
   await expect(rows(page)).toHaveText([/Repair 2/, /Repair 3/]);
+  await expect(rows(page).last()).toBeInViewport();
   await nina.screenshot('asset-filtered');
   for (const end of ['From', 'To']) await page.getByRole('button', { name: `Remove filter: ${end}` }).click();
 

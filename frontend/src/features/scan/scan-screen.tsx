@@ -60,19 +60,16 @@ export function ScanScreen(): ReactElement {
     }
     if (!ready) return <Notice tone="info" title={t('scan.loading')} message={t('scan.loadingHint')} />;
     const value = (scan.values[0] ?? '').slice(0, longestQuoted);
-    const start = (way: keyof ScannerHandle) => (): void => {
+    const retry = (): void => {
       setMiss(undefined);
-      scanner.current?.[way]();
+      scanner.current?.retry();
     };
     return (
       <Notice
         tone="error"
         title={t('scan.unknown')}
         message={t(online ? 'scan.unknownHint' : 'scan.unknownOffline', { site: site.name, value })}
-        actions={[
-          { label: t('common:retry'), onPress: start('retry') },
-          ...(scan.method === 'typed' ? [] : [{ label: t('scan.enterCode'), onPress: start('enterCode') }]),
-        ]}
+        actions={[{ label: t('common:retry'), onPress: retry }]}
       />
     );
   }

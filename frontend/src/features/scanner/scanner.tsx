@@ -17,7 +17,6 @@ import { RestingViewfinder, Viewfinder } from './viewfinder';
 export interface ScannerHandle {
   /** Back to the camera, which will read the last code again. */
   retry(): void;
-  enterCode(): void;
 }
 
 export interface ScannerProps {
@@ -46,7 +45,7 @@ function FocusedScanner({ onScan, message, footer, paused = false, ref }: Scanne
     reset();
     setEntryText(undefined);
   }
-  useImperativeHandle(ref, () => ({ retry, enterCode }));
+  useImperativeHandle(ref, () => ({ retry }));
 
   function hearKeys({ text, fromReader }: KeyBurst): void {
     if (fromReader || text.includes('\n'))

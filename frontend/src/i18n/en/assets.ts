@@ -33,7 +33,6 @@ export const assets = {
     unknownHint: 'Nothing at {{site}} has the tag "{{value}}".',
     unknownOffline:
       'Nothing on this device has the tag "{{value}}". A tag added since the last sync needs a connection.',
-    enterCode: 'Enter a code',
     loading: 'Tags are still loading',
     loadingHint: 'This device has not received all of the site yet. The tag opens as soon as it arrives.',
     notAPart: 'Not a part',

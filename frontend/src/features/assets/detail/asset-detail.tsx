@@ -70,9 +70,12 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactElement {
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const [historyTop, setHistoryTop] = useState(0);
   const filtered = isFiltered(search.filter);
+  function showRows(): void {
+    requestAnimationFrame(() => list.current?.scrollToOffset({ offset: historyTop, animated: false }));
+  }
   function openRows(filter: TimelineFilter): void {
     search.replace(filter);
-    requestAnimationFrame(() => list.current?.scrollToOffset({ offset: historyTop, animated: false }));
+    showRows();
   }
   const measureTop = ({ nativeEvent }: LayoutChangeEvent): void =>
     setHistoryTop(nativeEvent.layout.height + spacing.sm);
@@ -130,6 +133,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactElement {
       timeline={timeline}
       total={figures.historyCount}
       search={search}
+      onFiltered={showRows}
       scopeChoice={<ScopeChoice {...scopes} showLabel />}
     />
   ) : (

@@ -18,7 +18,7 @@ export function AssetLinks({ asset }: { asset: Asset }): ReactElement | null {
   const inService = asset.status !== 'retired';
 
   const links: [IconName, string, Href][] = [];
-  if (parent) links.push(['arrow-up', assetLabel(parent), `/asset/${parent.id}`]);
+  if (parent) links.push(['arrow-up', t('list.up', { place: assetLabel(parent) }), `/asset/${parent.id}`]);
   if (count > 0) links.push(['git-branch', t('components', { count }), `/equipment?parentId=${asset.id}`]);
   if (inService && asset.inspectionSopId && hasMeters)
     links.push(['clipboard', t('actions.inspect'), `/inspection/new?assetId=${asset.id}`]);

@@ -22,9 +22,17 @@ interface HistoryHeadingProps {
   total: number;
   search: HistoryFilter;
   scopeChoice: ReactNode;
+  /** The filter sheet has closed. */
+  onFiltered: () => void;
 }
 
-export function HistoryHeading({ timeline, total, search, scopeChoice }: HistoryHeadingProps): ReactElement {
+export function HistoryHeading({
+  timeline,
+  total,
+  search,
+  scopeChoice,
+  onFiltered,
+}: HistoryHeadingProps): ReactElement {
   const { t } = useTranslation('assets');
   const { records } = useEngine();
   const { timeZone } = useMe().site;
@@ -84,7 +92,10 @@ export function HistoryHeading({ timeline, total, search, scopeChoice }: History
         <FilterSheet
           filter={conditions}
           onChange={setConditions}
-          onClose={() => setFiltering(false)}
+          onClose={() => {
+            setFiltering(false);
+            onFiltered();
+          }}
           scopeChoice={scopeChoice}
         />
       )}
