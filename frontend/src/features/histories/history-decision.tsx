@@ -26,7 +26,7 @@ export function HistoryDecision({ history }: { history: WorkHistory }): ReactEle
   ): Promise<boolean> => {
     const payload = { id: history.id, revision: seen.revision, status, rejectReason, signature };
     const saved = await submit({ entity: 'workHistory', op: 'update', payload });
-    if (saved) showToast({ message: t(`decide.${status}`) });
+    if (saved) showToast({ message: t(`decide.${status}`, { name: historyName(wording, history) }) });
     return saved;
   };
 

@@ -102,7 +102,7 @@ export const histories = {
     raised: 'Work order {{number}} raised',
     imported: 'Imported from earlier records and taken as approved. It has no tasks, time or signatures.',
     supplement:
-      'Work of {{name}} that arrived after the original was closed. It is approved and counted apart.',
+      'Work of {{name}} that arrived after the original was closed. It has its own cost and approval.',
     openOriginal: 'Open the original',
     returned: 'Returned by {{name}}',
     offline: 'Offline. This is the copy on this device, and it may have changed since.',
@@ -140,12 +140,12 @@ export const histories = {
   decide: {
     approve: 'Approve',
     approveReason: 'Approve {{name}}',
-    approved: 'Approved',
+    approved: '{{name}} approved',
     reject: 'Reject',
     rejectTitle: 'Reject this history',
     rejectHint: 'It goes back to the engineer, who sees your reason.',
     signReject: 'Sign and reject',
-    rejected: 'Returned to the engineer',
+    rejected: '{{name}} returned to the engineer',
     own: 'This is your own work, so another supervisor must decide it.',
     changed: 'This history changed while you were looking',
     costChanged: 'Its cost went from {{before}} to {{after}}. Read it again before you decide.',
