@@ -8,6 +8,8 @@ export interface SchemaWording {
   text: string;
   /** Follows a table whose rows are little more than their key, so that they are stored only once. */
   inKeyOrder: string;
+  /** Ends an index with a column of long text, which only SQLite's indexes can hold. */
+  andLongText(column: string): string;
 }
 
 /** All that differs between SQLite and PostgreSQL. Every other query is the same on both. */

@@ -59,7 +59,7 @@ export function openPostgres(connectionString: string): Engine {
   return {
     name: 'postgres',
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
-    wording: { text: 'text collate "C"', inKeyOrder: '' },
+    wording: { text: 'text collate "C"', inKeyOrder: '', andLongText: () => '' },
     beginMigration: ['begin', `select pg_advisory_xact_lock(${migrationLock})`],
     async tellOtherProcesses(siteId) {
       await pool.query('select pg_notify($1, $2)', [channel, siteId]);

@@ -27,7 +27,7 @@ export function openSqlite(file: string): Engine {
   return {
     name: 'sqlite',
     db: new Kysely({ dialect }),
-    wording: { text: 'text', inKeyOrder: 'without rowid' },
+    wording: { text: 'text', inKeyOrder: 'without rowid', andLongText: (column) => `, ${column}` },
     beginMigration: ['begin immediate'],
     tellOtherProcesses: async () => {},
     watchOtherProcesses(listener) {

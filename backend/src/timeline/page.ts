@@ -74,14 +74,13 @@ function positionIn(cursor: string): string {
 }
 
 function conditionsOf(site: Site, query: TimelineQuery, { position }: Source): Expression<unknown> {
-  const { kinds, status, only, engineerId, partId, from, to, cursor, q = '' } = query;
+  const { kinds, status, only, engineerId, partId, to, cursor, q = '' } = query;
   // "!" sorts just after the space that ends a position's time.
   const [before] = [cursor && positionIn(cursor), to && `${untilInstant(to, site.timeZone)}!`]
     .filter(Boolean)
     .sort();
   const conditions = [
     before && sql`${position} < ${before}`,
-    from && sql`${position} >= ${sinceInstant(from, site.timeZone)}`,
     kinds && sql`kind in (${sql.join(kinds)})`,
     only && sql`${sql.ref(only === 'repairs' ? 'is_repair' : 'has_downtime')} = 1`,
     status && sql`status = ${status}`,
@@ -106,8 +105,16 @@ export async function readTimeline(
   const source = sourceOf(site.id, query);
   const { from, position, list } = source;
   const conditions = conditionsOf(site, query, source);
-  const newest = (columns: Expression<unknown>, key: unknown, most: number): RawBuilder<unknown> =>
-    sql`select ${columns} from ${from} where ${list} = ${key} and ${conditions} order by ${position} desc limit ${sql.lit(most)}`;
+  // SQLite stops a scan at only one lower bound, so the query must have no other.
+  const newest = (
+    columns: Expression<unknown>,
+    key: unknown,
+    above: string,
+    most: number,
+  ): RawBuilder<Found> =>
+    sql`select ${columns} from ${from} where ${list} = ${key} and ${position} > ${above} and ${conditions}
+      order by ${position} desc limit ${sql.lit(most)}`;
+  const earliest = query.from ? sinceInstant(query.from, site.timeZone) : '';
   const wanted = query.limit + 1;
 
   // Of many lists, only those with the newest first rows can reach this page.
@@ -117,7 +124,7 @@ export async function readTimeline(
     for (const some of chunked(keys, listsPerStatement)) {
       const lists = sql.join(some.map((key) => sql`(${key})`));
       const { rows } = await sql<(typeof heads)[number]>`select lists.column1 as list,
-        (${newest(position, sql.ref('lists.column1'), 1)}) as position from (values ${lists}) as lists`.execute(
+        (${newest(position, sql.ref('lists.column1'), earliest, 1)}) as position from (values ${lists}) as lists`.execute(
         db,
       );
       heads.push(...rows.filter((head) => head.position));
@@ -131,10 +138,8 @@ export async function readTimeline(
   let found: Found[] = [];
   for (const key of keys) {
     const columns = sql`timeline.entity, ${position}, data`;
-    const floor = found[wanted - 1]?.position ?? '';
-    const { rows } = await sql<Found>`select ${columns} from ${from}
-      where ${list} = ${key} and ${position} > ${floor} and ${conditions}
-      order by ${position} desc limit ${sql.lit(wanted)}`.execute(db);
+    const floor = found[wanted - 1]?.position ?? earliest;
+    const { rows } = await newest(columns, key, floor, wanted).execute(db);
     found = [...found, ...rows].sort(newestFirst).slice(0, wanted);
   }
   const rows = found.slice(0, query.limit);

@@ -6,14 +6,13 @@ import { bulkInsert, forKeys } from '../../db/bulk';
 import type { Store } from '../../db/store';
 import type { Db, TimelineRow } from '../../db/tables';
 import { insertShortlists, siteList } from '../../timeline/rows';
-import { Pacer } from '../import/pacer';
+import { Steps } from '../import/steps';
 import type { Spool } from './spool';
 
 const insertTimeline = bulkInsert('timeline');
 const upsertReferences = bulkInsert('history_references', ['reference']);
 
-export const rowsPerStep = 4000;
-const idsPerTidy = 2000;
+export const rowsPerStep = 2000;
 /** Staged rows need not reach the disk one step at a time: the commit that publishes them flushes them all. */
 const sqliteWhileStaging = ['synchronous = normal', 'wal_autocheckpoint = 8000'];
 const sqliteAsUsual = ['synchronous = full', 'wal_autocheckpoint = 1000'];
@@ -21,14 +20,14 @@ const published = sql<number>`(select published_batch from organisation)`;
 
 /** The rows of one history import. They are written in short transactions, and hidden until published. */
 export class Batch {
-  private readonly pacer: Pacer;
+  private readonly steps: Steps;
 
   private constructor(
     private readonly store: Store,
     readonly number: number,
     private readonly token: string,
   ) {
-    this.pacer = new Pacer(store);
+    this.steps = new Steps(store);
   }
 
   /** Only one import runs at a time, so a claim that is still there is that of one which died. */
@@ -49,10 +48,10 @@ export class Batch {
     progress: Record<'written' | 'listed', (done: number) => void>,
   ): Promise<void> {
     await this.setPragmas(sqliteWhileStaging);
-    await this.inSteps(rows, rowsPerStep, insertTimeline, progress.written);
-    await this.inSteps(spool.siteListRows(this.number), rowsPerStep, insertShortlists, progress.listed);
-    await this.inSteps(spool.newReferences(), rowsPerStep, upsertReferences);
-    await this.inSteps(spool.replacedIds(), idsPerTidy, (db, ids) =>
+    await this.inSteps(rows, insertTimeline, progress.written);
+    await this.inSteps(spool.siteListRows(this.number), insertShortlists, progress.listed);
+    await this.inSteps(spool.newReferences(), upsertReferences);
+    await this.inSteps(spool.replacedIds(), (db, ids) =>
       forKeys(ids, (some) =>
         db
           .updateTable('timeline')
@@ -72,7 +71,7 @@ export class Batch {
 
   /** Deletes the copies that were replaced, and gives up the claim. */
   async end(replacedIds: Iterable<string>): Promise<void> {
-    await this.inSteps(replacedIds, idsPerTidy, tidy);
+    await this.inSteps(replacedIds, tidy);
     await this.store.db
       .updateTable('organisation')
       .set({ staging_by: null })
@@ -86,11 +85,11 @@ export class Batch {
       .select('id')
       .where((row) => row.or([row('batch', '>=', this.number), row('replaced_in', 'is not', null)]))
       .orderBy('id')
-      .limit(idsPerTidy);
+      .limit(rowsPerStep);
     for (let after: string | undefined = ''; after !== undefined;) {
       const ids: string[] = (await leftovers.where('id', '>', after).execute()).map(({ id }) => id);
-      await this.inSteps(ids, idsPerTidy, tidy);
-      after = ids[idsPerTidy - 1];
+      await this.inSteps(ids, tidy);
+      after = ids[rowsPerStep - 1];
     }
   }
 
@@ -107,27 +106,18 @@ export class Batch {
 
   private async inSteps<Item>(
     items: Iterable<Item>,
-    perStep: number,
     write: (db: Db, some: Item[]) => Promise<unknown>,
     progress?: (done: number) => void,
   ): Promise<void> {
     let done = 0;
-    for (const some of pagesOf(items, perStep)) {
-      await this.pacer.step(() =>
-        this.store.db.transaction().execute(async (db) => {
-          await write(db, some);
-          await this.requireClaim(db);
-        }),
-      );
+    await this.steps.each(items, rowsPerStep, async (some) => {
+      await this.store.db.transaction().execute(async (db) => {
+        await write(db, some);
+        await this.requireClaim(db);
+      });
       progress?.((done += some.length));
-    }
+    });
   }
-}
-
-function* pagesOf<Item>(items: Iterable<Item>, size: number): Generator<Item[]> {
-  const page: Item[] = [];
-  for (const item of items) if (page.push(item) === size) yield page.splice(0);
-  if (page.length > 0) yield page;
 }
 
 /** Of these histories, deletes the copies that will never show, and revives those that an unpublished batch marked. */

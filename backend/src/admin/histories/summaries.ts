@@ -5,7 +5,7 @@ import type { Store } from '../../db/store';
 import type { Db } from '../../db/tables';
 import { readAll, readListed } from '../../records/read';
 import { lockSites } from '../../records/write';
-import { Pacer } from '../import/pacer';
+import { Steps } from '../import/steps';
 import { approvedHistories } from './stored';
 
 const assetsPerStep = 100;
@@ -42,11 +42,11 @@ export const summaryWrite = (record: AssetSummary): Write => ({
 
 /** Summaries count by the site's days and months, which move when its time zone is corrected. */
 export async function refoldSummaries(store: Store, site: Site): Promise<void> {
-  const pacer = new Pacer(store);
+  const steps = new Steps(store);
   for (const some of chunked(await readAll(store.db, site.id, 'assetSummary'), assetsPerStep)) {
     const imported: AssetSummary[] = [];
     for (const { id } of some) imported.push(await foldImported(store.db, site, id));
-    await pacer.step(() =>
+    await steps.one(() =>
       lockSites(store, [site.id], async ({ db, write }) => {
         const summaries: AssetSummary[] = [];
         for (const part of imported) summaries.push(await withRecorded(db, site, part));

@@ -6,7 +6,7 @@ import type { SchemaWording } from '../engine';
  * Each index starts with the column that only its own queries name. SQLite, having no statistics,
  * would otherwise take a scan of the whole site to be cheaper than a long list of keys.
  */
-export const firstSchema = ({ text, inKeyOrder }: SchemaWording): string[] => [
+export const firstSchema = ({ text, inKeyOrder, andLongText }: SchemaWording): string[] => [
   `create table organisation (
     id integer primary key check (id = 1),
     epoch ${text} not null,
@@ -55,7 +55,7 @@ export const firstSchema = ({ text, inKeyOrder }: SchemaWording): string[] => [
     data ${text} not null,
     primary key (id, entity, site_id, batch)
   )`,
-  `create index timeline_by_asset on timeline (asset_id, position, kind, is_repair, has_downtime)`,
+  `create index timeline_by_asset on timeline (asset_id, position, kind, is_repair, has_downtime${andLongText('search')})`,
 
   `create table shortlists (
     list ${text} not null,
