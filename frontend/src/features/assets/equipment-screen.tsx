@@ -10,6 +10,7 @@ import { SplitView } from '@/src/components/split-view';
 import { useEngine } from '@/src/data/use-engine';
 import { useMe } from '@/src/data/use-me';
 import { useAll, useReady, useRecord } from '@/src/data/use-records';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useSearch } from '@/src/hooks/use-search';
 import { assetSearchText, inCodeOrder } from './asset-listing';
@@ -21,6 +22,7 @@ const views = ['hierarchy', 'all', 'down'] as const;
 /** The site's assets, one level of the hierarchy at a time. A search looks through every level. */
 export function EquipmentScreen({ parentId: firstLevel }: { parentId?: string }): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
+  const isDestination = useIsDestination('assets');
   const engine = useEngine();
   const { site } = useMe();
   const wide = useIsWide();
@@ -62,6 +64,7 @@ export function EquipmentScreen({ parentId: firstLevel }: { parentId?: string })
       list={
         <ListScreen
           title={t('list.title')}
+          back={!isDestination}
           total={all.length}
           search={{ value: query, onChange: setQuery, placeholder: t('search') }}
           filters={

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/src/data/use-me';
 import { useAll, useReady } from '@/src/data/use-records';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { HistoryBrowser } from './history-browser';
 
 export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation('histories');
+  const isDestination = useIsDestination('approvals');
   const { user } = useMe();
   const ready = useReady('workHistory');
   const pending = oldestFirst(
@@ -23,6 +25,7 @@ export function ApprovalsScreen(): ReactElement {
   return (
     <HistoryBrowser
       title={t('approvals.title')}
+      back={!isDestination}
       subtitle={toDecide.length > 0 ? t('approvals.waiting', { count: toDecide.length }) : undefined}
       items={[...toDecide, ...pending.filter(isOwn)]}
       remarkOn={remarkOn}

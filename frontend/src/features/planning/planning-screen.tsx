@@ -19,6 +19,7 @@ import { dotted } from '@/src/features/assets/dotted';
 import { jobNumber } from '@/src/features/jobs/job-look';
 import { JobRow } from '@/src/features/jobs/job-row';
 import { RequestRow } from '@/src/features/requests/request-row';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { useNow } from '@/src/hooks/use-now';
 import { useSearch } from '@/src/hooks/use-search';
 
@@ -49,6 +50,7 @@ function usePlanningLists(): Record<View, Item[]> {
 
 export function PlanningScreen(): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
+  const isDestination = useIsDestination('planning');
   const engine = useEngine();
   const ready = useReady('workOrder', 'workRequest', 'asset');
   const lists = usePlanningLists();
@@ -74,6 +76,7 @@ export function PlanningScreen(): ReactElement {
   return (
     <ListScreen
       title={t('title')}
+      back={!isDestination}
       total={lists[view].length}
       search={{ value: query, onChange: setQuery, placeholder: t('search') }}
       listHeader={

@@ -7,11 +7,13 @@ import { ListScreen } from '@/src/components/list-screen';
 import { useEngine } from '@/src/data/use-engine';
 import { useMe } from '@/src/data/use-me';
 import { useAll, useReady } from '@/src/data/use-records';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { useSearch } from '@/src/hooks/use-search';
 import { RequestRow } from './request-row';
 
 export function MyRequestsScreen(): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
+  const isDestination = useIsDestination('requests');
   const engine = useEngine();
   const { user } = useMe();
   const all = useAll('workRequest');
@@ -36,6 +38,7 @@ export function MyRequestsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('list.title')}
+      back={!isDestination}
       total={mine.length}
       search={{ value: query, onChange: setQuery, placeholder: t('list.search') }}
       items={found}

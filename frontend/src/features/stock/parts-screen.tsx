@@ -9,6 +9,7 @@ import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useAll, useList, useReady } from '@/src/data/use-records';
 import { inCodeOrder } from '@/src/features/assets/asset-listing';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { totalAvailable } from '@/src/features/work/stock-choice';
 import { useSearch } from '@/src/hooks/use-search';
 
@@ -16,6 +17,7 @@ const searchText = ({ name, code, tagValues }: Part): string => [name, code, ...
 
 export function PartsScreen(): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
+  const isDestination = useIsDestination('parts');
   const engine = useEngine();
   const all = useAll('part');
   const ready = useReady('part', 'stockLevel');
@@ -26,6 +28,7 @@ export function PartsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('list.title')}
+      back={!isDestination}
       total={parts.length}
       action={<IconButton icon="scan" label={t('list.scan')} onPress={() => router.dismissTo('/scan')} />}
       search={{ value: query, onChange: setQuery, placeholder: t('list.search') }}

@@ -10,6 +10,7 @@ import { useAccount } from '@/src/data/use-account';
 import { useEngineState } from '@/src/data/use-engine-state';
 import { useFormat } from '@/src/data/use-format';
 import { useSyncStatus } from '@/src/data/use-sync-status';
+import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { coversWork, dependentsOf } from '@/src/sync/dependencies';
 import type { PendingChange } from '@/src/sync/pending-change';
 import { ChangeCard } from './change-card';
@@ -24,6 +25,7 @@ const urgency = { refused: 0, held: 1, unsent: 2 };
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
+  const isDestination = useIsDestination('sync');
   const account = useAccount();
   const { engine } = account;
   const format = useFormat();
@@ -67,6 +69,7 @@ export function SyncScreen(): ReactElement {
     <>
       <ListScreen
         title={t('title')}
+        back={!isDestination}
         subtitle={lastSyncedAt && t('lastSynced', { when: format.dateTime(lastSyncedAt) })}
         pinned={<StorageNotice />}
         listHeader={

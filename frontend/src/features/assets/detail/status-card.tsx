@@ -63,6 +63,6 @@ export function StatusCard({ asset }: { asset: Asset }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.target, paddingLeft: spacing.md, rowGap: 0 },
+  line: { minHeight: sizes.target, alignContent: 'center', paddingLeft: spacing.md, rowGap: 0 },
   detail: { flexGrow: 1, flexShrink: 1, flexBasis: 56 },
 });
