@@ -1,4 +1,4 @@
-import type { Entity, Lookup, RecordOf, Site } from '@millwright/domain';
+import type { Entity, Lookup, RecordOf, Site, Write } from '@millwright/domain';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
 
 import { forKeys } from '../db/bulk';
@@ -39,6 +39,20 @@ export async function readRecords<E extends Entity>(
     .where('site_id', '=', siteId)
     .where(isPublished);
   return parseAll(await forKeys(ids, (some) => histories.where('id', 'in', some)));
+}
+
+/** The records of any entity that have these ids, imported histories aside. */
+export async function readNamed(db: Db, siteId: string, ids: readonly string[]): Promise<Write[]> {
+  const rows = await forKeys(ids, (some) =>
+    db
+      .selectFrom('records')
+      .select(['entity', 'id', 'data'])
+      .where('id', 'in', some)
+      .where('site_id', '=', siteId),
+  );
+  return rows.flatMap(({ entity, id, data }) =>
+    data ? ({ entity, id, record: parseRecord(data) } as Write) : [],
+  );
 }
 
 export async function readRecord<E extends Entity>(

@@ -63,12 +63,26 @@ export function submissionOf(viewer: Viewer, sent: unknown): Submission {
 }
 
 async function readReceipts({ db, id: siteId }: LockedSite, submissions: Submission[]): Promise<Set<string>> {
-  const named = new Set(submissions.flatMap(({ id, dependsOn }) => [id, ...dependsOn]));
-  const ids = [...named].filter((id) => changeEnvelope.shape.id.safeParse(id).success);
-  const receipts = await forKeys(ids, (some) =>
+  const ids = new Set<string>();
+  for (const submission of submissions) {
+    const { id, dependsOn } = submission;
+    if ('change' in submission || changeEnvelope.shape.id.safeParse(id).success) ids.add(id);
+    for (const other of dependsOn) ids.add(other);
+  }
+  const receipts = await forKeys([...ids], (some) =>
     db.selectFrom('receipts').select(['change_id', 'site_id']).where('change_id', 'in', some),
   );
   return new Set(receipts.filter(({ site_id }) => site_id === siteId).map(({ change_id }) => change_id));
+}
+
+/** Its sender, and whatever its payload has in `id` or a field such as `partId`. */
+function idsNamedBy(submission: Submission): string[] {
+  const ids = [submission.viewer.user.id];
+  if ('change' in submission) {
+    for (const [field, value] of Object.entries(submission.change.payload))
+      if (typeof value === 'string' && (field === 'id' || field.endsWith('Id'))) ids.push(value);
+  }
+  return ids;
 }
 
 /** One transaction's changes, run in order against the locked site. */
@@ -89,6 +103,7 @@ class Batch {
 
   async run(submissions: Submission[]): Promise<void> {
     const { steps, reader } = this;
+    await reader.readAhead(submissions.filter(({ id }) => !this.applied.has(id)).flatMap(idsNamedBy));
     while (steps.length < submissions.length) {
       const start = steps.length;
       for (const submission of submissions.slice(start, start + lookAhead)) {
@@ -106,7 +121,8 @@ class Batch {
   }
 
   private attempt(submission: Submission): Step {
-    const { id, viewer, dependsOn } = submission;
+    const { id, dependsOn } = submission;
+    const { user, site } = submission.viewer;
     if (this.applied.has(id)) return { result: { id, status: 'applied' } };
     if ('refusal' in submission) return { result: { id, status: 'refused', error: submission.refusal } };
 
@@ -116,7 +132,7 @@ class Batch {
     let failure: unknown;
     try {
       if (!held || this.reader.hasGuessed)
-        outcome = applyChange(this.reader, { ...viewer, now: this.now }, submission.change);
+        outcome = applyChange(this.reader, { user, site, now: this.now }, submission.change);
     } catch (error) {
       failure = error;
       outcome = { refusal: refusalOf('server_error') };

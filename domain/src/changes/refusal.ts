@@ -51,10 +51,9 @@ export function refusalOf(code: RefusalCode, details: Refusal['details'] = {}): 
   return { code, message, details };
 }
 
-export class Refused extends Error {
-  constructor(readonly refusal: Refusal) {
-    super(refusal.message);
-  }
+/** Not an `Error`: it never leaves `applyChange`, and a stack trace costs more than most changes do. */
+export class Refused {
+  constructor(readonly refusal: Refusal) {}
 }
 
 export function refuse(code: RefusalCode, details?: Refusal['details']): never {

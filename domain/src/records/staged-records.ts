@@ -54,7 +54,9 @@ export class StagedRecords implements RecordReader {
   }
 
   writes(): Write[] {
-    return [...this.staged.values()].flatMap((writes) => [...writes.values()]);
+    const all: Write[] = [];
+    for (const writes of this.staged.values()) for (const write of writes.values()) all.push(write);
+    return all;
   }
 
   private stage(write: Write): void {

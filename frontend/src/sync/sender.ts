@@ -25,10 +25,11 @@ const refusalFor = (error: unknown): Problem =>
     ? problemOf(error)
     : { code: 'too_large', message: 'This is too large to send.' };
 
-const tried = (change: PendingChange, lastError?: Problem): PendingChange => ({
+const tried = (change: PendingChange, lastError?: Problem, appliedBy?: number): PendingChange => ({
   ...change,
   attempts: change.attempts + 1,
   lastError,
+  appliedBy,
 });
 
 const refused = (change: PendingChange, problem: Problem | undefined): PendingChange => ({
@@ -125,7 +126,7 @@ export class Sender {
     const notApplied = new Set(results.flatMap(({ id, status }) => (status === 'applied' ? [] : id)));
     return batch.map((change, index) => {
       const { status, error } = results[index] ?? {};
-      if (status === 'applied') return { ...tried(change), appliedBy: version };
+      if (status === 'applied') return tried(change, undefined, version);
       const waitsForAnother = status === 'held' && change.dependsOn.some((id) => notApplied.has(id));
       return waitsForAnother ? tried(change) : refused(change, error);
     });

@@ -5,6 +5,7 @@ import type { Queue } from './queue';
 import { decode, encodeInParts, sortable } from './stored-values';
 
 const prefix = 'sent/';
+const changesPerValue = 500;
 const keptMs = 7 * dayMs;
 
 /** Removes the files of changes that are gone, unless a queued change names them too. */
@@ -27,7 +28,9 @@ export class SentLog {
   async add(changes: readonly PendingChange[]): Promise<void> {
     if (!changes[0]) return;
     const key = `${prefix}${sortable(this.ports.clock.now())}-${changes[0].seq}`;
-    await this.ports.storage.setMany(encodeInParts(changes).map((value, part) => [`${key}-${part}`, value]));
+    await this.ports.storage.setMany(
+      encodeInParts(changes, changesPerValue).map((value, part) => [`${key}-${part}`, value]),
+    );
   }
 
   async all(): Promise<PendingChange[]> {

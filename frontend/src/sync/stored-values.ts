@@ -15,12 +15,12 @@ export function decode<T>(text: string | undefined): T {
   );
 }
 
-/** A list as one or more values, each small enough for any device to read back. */
-export function encodeInParts(items: readonly unknown[]): string[] {
-  const text = encode(items);
-  if (text.length <= mostCharacters || items.length < 2) return [text];
+/** A list as one or more values, each small enough for any device to read back. `mostItems` saves encoding a list that is sure to be too long. */
+export function encodeInParts(items: readonly unknown[], mostItems = Infinity): string[] {
+  const text = items.length <= mostItems ? encode(items) : undefined;
+  if (text && (text.length <= mostCharacters || items.length < 2)) return [text];
   const half = Math.ceil(items.length / 2);
-  return [...encodeInParts(items.slice(0, half)), ...encodeInParts(items.slice(half))];
+  return [...encodeInParts(items.slice(0, half), mostItems), ...encodeInParts(items.slice(half), mostItems)];
 }
 
 /** A number in a key, so that keys sort in its order. */
