@@ -10,8 +10,6 @@ interface FigureTileProps {
   caption?: string;
   tone?: Tone;
   onPress?: () => void;
-  /** What a screen reader says in place of a pressable tile's content. */
-  spoken?: string;
   /** Drops the dot, for tiles that sit three across. */
   narrow?: boolean;
   testID?: string;
@@ -29,12 +27,11 @@ export function FigureTile({
   caption,
   tone = 'green',
   onPress,
-  spoken,
   narrow = false,
   testID,
 }: FigureTileProps): ReactElement {
   return (
-    <Card tone={tone} onPress={onPress} label={spoken} style={styles.tile} testID={testID}>
+    <Card tone={tone} onPress={onPress} style={styles.tile} testID={testID}>
       <View style={styles.head}>
         {!narrow && <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />}
         <Text variant="overline" tone={tone} style={styles.label}>

@@ -1,6 +1,7 @@
 import { isOutstanding, totalMs, type WorkOrder } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FigureTile } from '@/src/components/figure-tile';
 import { Icon } from '@/src/components/icon';
 import { Inline } from '@/src/components/inline';
@@ -53,9 +54,12 @@ export function TimerTile({ job, timer: { running, toggle }, hasWarnings }: Time
     <FigureTile
       {...tile}
       tone={tone}
-      // A name that ticked would be read out again every second.
-      spoken={running && `${tile.label} ${t(whileRunning)}`}
-      value={<TimerDigits variant="figure" tone={tone} startAt={running?.startAt} baseMs={totalMs(own)} />}
+      value={
+        // In the tile's name, ticking digits would have it read out again every second.
+        <View aria-hidden={Boolean(running)}>
+          <TimerDigits variant="figure" tone={tone} startAt={running?.startAt} baseMs={totalMs(own)} />
+        </View>
+      }
       caption={t(running ? whileRunning : atRest)}
     />
   );
