@@ -224,6 +224,21 @@ test('a requester sees the warnings and their own requests, and no jobs or costs
   await stan.typeTag('TAG-PUMP');
   await expect(stan.page.getByText('This is P-101 Feed pump')).toBeVisible();
   await stan.screenshot('scan-storeperson');
+
+  const slowCamera = await stan.page.evaluateHandle(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    const camera = { start: () => {}, stream: undefined as MediaStream | undefined };
+    const started = new Promise<void>((resolve) => (camera.start = resolve));
+    navigator.mediaDevices.getUserMedia = (wanted) =>
+      started.then(async () => (camera.stream = await open(wanted)));
+    return camera;
+  });
+  await stan.page.getByRole('button', { name: 'Scan instead' }).click();
+  await stan.page.locator('video').waitFor();
+  await stan.page.getByRole('button', { name: 'Enter code' }).click();
+  await slowCamera.evaluate(({ start }) => start());
+  await expect.poll(() => slowCamera.evaluate(({ stream }) => stream?.active)).toBe(false);
+
   filmDimLabel(cameraFile, '036000291452');
   await stan.page.getByRole('button', { name: 'Scan instead' }).click();
   await expect(stan.page.getByRole('heading', { name: 'Mechanical seal 35 mm' }).first()).toBeVisible();

@@ -80,8 +80,10 @@ test('acceptance check 1: Complete names the missing mandatory task, and scrolls
   await expect(page.getByTestId('warning-banner')).toBeInViewport();
   await expect(page).toHaveURL(/job\/long$/);
 
-  await screen.tick('Refit the guard');
+  await screen.task('Refit the guard').press('Space');
+  await expect(screen.task('Refit the guard')).toBeChecked();
   await screen.complete();
+  await expect(page.getByRole('heading', { name: 'Confirm the asset' })).toBeFocused();
   await expect(page).toHaveURL(/job\/long\/confirm$/);
 });
 

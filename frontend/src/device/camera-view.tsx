@@ -1,7 +1,6 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { watchForDimLabels } from './dim-labels';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
 import type { PickedFile } from './file-types';
 import { PHOTO_MIME } from './photo-format';
 
@@ -39,18 +38,6 @@ const BARCODES: BarcodeSettings = {
 export function LiveCamera({ torch, onBarcode, onReady, onFailure, ref }: CameraProps): ReactElement {
   const camera = useRef<CameraView>(null);
 
-  // In a browser, expo-camera keeps calling the first callback that it was given.
-  const latestOnBarcode = useRef(onBarcode);
-  useEffect(() => {
-    latestOnBarcode.current = onBarcode;
-  });
-
-  const preview = useRef<View>(null);
-  const scanning = Boolean(onBarcode);
-  useEffect(() => {
-    if (scanning) return watchForDimLabels(preview.current, (text) => latestOnBarcode.current?.([text]));
-  }, [scanning]);
-
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const picture = await camera.current?.takePictureAsync();
@@ -60,20 +47,16 @@ export function LiveCamera({ torch, onBarcode, onReady, onFailure, ref }: Camera
   }));
 
   return (
-    <View ref={preview} style={StyleSheet.absoluteFill}>
-      <CameraView
-        ref={camera}
-        style={StyleSheet.absoluteFill}
-        facing="back"
-        enableTorch={torch}
-        barcodeScannerSettings={onBarcode && BARCODES}
-        // Android's `data` is a display text, which for some codes differs from what is printed.
-        onBarcodeScanned={
-          onBarcode && (({ data, raw }) => latestOnBarcode.current?.(raw ? [raw, data] : [data]))
-        }
-        onCameraReady={onReady}
-        onMountError={onFailure}
-      />
-    </View>
+    <CameraView
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={onBarcode && BARCODES}
+      // Android's `data` is a display text, which for some codes differs from what is printed.
+      onBarcodeScanned={onBarcode && (({ data, raw }) => onBarcode(raw ? [raw, data] : [data]))}
+      onCameraReady={onReady}
+      onMountError={onFailure}
+    />
   );
 }
