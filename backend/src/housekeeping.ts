@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { type Instant, minuteMs, toInstant } from '@millwright/domain';
 
+import { writeDeferred } from './admin/import/deferred';
 import { clearAbandonedUploads } from './attachments/uploads';
 import type { Store } from './db/store';
 import { readSites } from './records/read';
@@ -12,6 +13,7 @@ const everyMs = 15 * minuteMs;
 
 /** Retires finished records from devices, and deletes what has expired. Safe to run on every instance at once. */
 export async function tidyUp(store: Store, now: Instant, stop?: AbortSignal): Promise<void> {
+  await writeDeferred(store);
   for (const { id } of await readSites(store.db)) {
     while (!stop?.aborted && (await lockSite(store, id, (site) => site.retireSome(now))))
       await setImmediate();

@@ -1,6 +1,7 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
+import { statementNameOf } from './bulk';
 import type { ChangeListener, Engine } from './engine';
 
 const channel = 'millwright';
@@ -40,6 +41,13 @@ function listen(config: pg.ClientConfig, listener: ChangeListener): () => Promis
   };
 }
 
+/** Kysely has every statement parsed and planned anew, which is a third of the time of a long insert. */
+const preparing = (client: pg.PoolClient): PostgresPoolClient => ({
+  query: ((text: string, values: unknown[]) =>
+    client.query({ text, values, name: statementNameOf(text) })) as unknown as PostgresPoolClient['query'],
+  release: (destroy) => client.release(destroy),
+});
+
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -58,7 +66,11 @@ export function openPostgres(connectionString: string): Engine {
 
   return {
     name: 'postgres',
-    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    db: new Kysely({
+      dialect: new PostgresDialect({
+        pool: { connect: () => pool.connect().then(preparing), end: () => pool.end() },
+      }),
+    }),
     wording: { text: 'text collate "C"', inKeyOrder: '', andLongText: () => '' },
     beginMigration: ['begin', `select pg_advisory_xact_lock(${migrationLock})`],
     async tellOtherProcesses(siteId) {

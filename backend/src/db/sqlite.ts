@@ -12,6 +12,8 @@ export function openSqlite(file: string): Engine {
   const database = new Database(file, { timeout: busyTimeoutMs });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // Otherwise a statement that writes many rows keeps its undo log in a temporary file.
+  database.pragma('temp_store = MEMORY');
   database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
 
   // Kysely prepares every query anew, which costs more than running most of them.

@@ -83,6 +83,14 @@ export interface HistoryReferenceRow {
   history_id: string;
 }
 
+/** Writes that an import has committed, but not yet made into records. */
+interface DeferredWritesRow {
+  id: string;
+  site_id: string;
+  /** JSON. */
+  data: string;
+}
+
 /** Proof that a change was applied, committed with its effects. */
 export interface ReceiptRow {
   change_id: string;
@@ -117,6 +125,7 @@ export interface Tables {
   timeline: TimelineRow;
   shortlists: ShortlistRow;
   history_references: HistoryReferenceRow;
+  deferred_writes: DeferredWritesRow;
   receipts: ReceiptRow;
   accounts: AccountRow;
   sessions: SessionRow;
@@ -132,6 +141,7 @@ export const tableNames = [
   'timeline',
   'shortlists',
   'history_references',
+  'deferred_writes',
   'receipts',
   'accounts',
   'sessions',

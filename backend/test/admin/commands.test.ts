@@ -84,6 +84,17 @@ test('a killed import shows nothing, and the next one clears it away', async () 
   await office.load('histories', 'asset,completedAt,description\nHALL,2024-03-01,Later');
   expect(await stored()).toBe(3);
   expect(await office.dump('histories')).toContain(organisation.histories);
+
+  expect(
+    await office.load('histories', 'reference,asset,completedAt,description\nR1,FAN,2024-03-01,Again'),
+  ).toMatchObject({ added: 1 });
+  const { items } = await (await office.signIn('bo@example.org')).get('/histories');
+  expect(items.map(({ description }) => description).sort()).toEqual([
+    'Again',
+    'Credit note',
+    'Later',
+    'Service',
+  ]);
 });
 
 test('a backup taken during work restores whole, on either engine, and only into an empty store', async () => {

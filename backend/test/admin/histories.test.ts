@@ -18,6 +18,8 @@ async function plant() {
   const ids = Object.fromEntries((await ada.records()).asset.map(({ code, id }) => [code, id]));
   return {
     office,
+    listed: async (query) => (await bo.get(`/histories?${query}`)).items,
+    summaryOf: async (code) => (await bo.records()).assetSummary.find(({ id }) => id === ids[code]),
     workOn: (code) => ada.get(`/assets/${ids[code]}/work`),
     async recordAndApprove() {
       const history = directHistory({ assetId: ids.FAN });
@@ -38,8 +40,12 @@ test('identical rows all count, and count once however often they are imported',
 });
 
 test('a corrected row replaces the old one, in the figures of both assets', async () => {
-  const { office, workOn } = await plant();
-  expect(await office.load('histories', 'reference,asset,cost\nh-1,HALL,10')).toMatchObject({ updated: 1 });
+  const { office, workOn, listed } = await plant();
+  expect(await office.load('histories', 'reference,asset,cost,planned\nh-1,HALL,10,no')).toMatchObject({
+    updated: 1,
+  });
+  expect(await listed('type=workOrder')).toEqual([]);
+  expect(await listed('')).toMatchObject([{ cost: '-6.40' }, { cost: '10.00' }]);
   expect((await workOn('FAN')).summary).toMatchObject({
     historyCount: 1,
     cost: '-6.40',
@@ -48,6 +54,27 @@ test('a corrected row replaces the old one, in the figures of both assets', asyn
   expect(await workOn('HALL')).toMatchObject({
     summary: { historyCount: 1, cost: '10.00' },
     timeline: [{ reference: 'H-1', actionTaken: 'Greased' }],
+  });
+});
+
+test("correcting a site's time zone moves its past work to the right days and months", async () => {
+  const { office, summaryOf, recordAndApprove } = await plant();
+  await office.load(
+    'histories',
+    'asset,completedAt,description,downtimeMinutes\nHALL,2025-02-01 02:00,Leak,30',
+  );
+  await recordAndApprove();
+  const fan = await summaryOf('FAN');
+  expect((await summaryOf('HALL')).downtimeByMonth).toEqual({ '2025-02': 30 });
+
+  await office.load('sites', 'code,timeZone\nMILL,America/Chicago');
+  const hall = await summaryOf('HALL');
+  expect([hall.downtimeByMonth, hall.repairsByDay]).toEqual([{ '2025-01': 30 }, { '2025-01-31': 1 }]);
+  expect(await summaryOf('FAN')).toMatchObject({
+    historyCount: 3,
+    importedCost: '80.00',
+    downtimeMinutes: fan.downtimeMinutes,
+    lastFix: fan.lastFix,
   });
 });
 

@@ -8,9 +8,11 @@ import {
   readMeter,
   tick,
 } from '../../../domain/test/support/intents';
+import { importFile } from '../../src/admin/import/import-file';
+import { tidyUp } from '../../src/housekeeping';
 import { loadedOffice, openOffice } from './office';
 import { organisation } from './organisation';
-import { scratchPath } from './scratch';
+import { fileOf, scratchPath } from './scratch';
 
 describe('a whole organisation', () => {
   test('exports as it was imported, and importing it again changes nothing', async () => {
@@ -56,6 +58,26 @@ describe('a whole organisation', () => {
     expect(await office.load('jobs', organisation.jobs)).toMatchObject({ unchanged: 1 });
     expect((await ada.records()).workOrder).toMatchObject([{ status: 'completed' }]);
   });
+});
+
+test('a long stock count records every adjustment once, even if its import dies just after committing', async () => {
+  const office = await loadedOffice();
+  const lines = (header, line) => [header, ...Array.from({ length: 2100 }, (_, n) => line(n))].join('\n');
+  await office.load(
+    'parts',
+    lines('code,name,site', (n) => `P${n},Part,MILL`),
+  );
+  const count = (onHand) => fileOf(lines('part,store,onHand', (n) => `P${n},CAGE,${onHand}`));
+  const bo = await office.signIn('bo@example.org');
+  const adjustedBy = async (qty) => (await bo.records()).transaction.filter((one) => one.qty === qty).length;
+  await office.loadFile('stock', count(3));
+  expect(await adjustedBy('3')).toBe(2100);
+
+  const dying = { ...office.store, announce: () => Promise.reject(new Error('killed')) };
+  await expect(importFile(dying, 'stock', count(7), {})).rejects.toThrow('killed');
+  expect((await bo.records()).stockLevel.filter(({ onHand }) => onHand === '7')).toHaveLength(2100);
+  await Promise.all([1, 2].map(() => tidyUp(office.store, new Date().toISOString())));
+  expect(await adjustedBy('4')).toBe(2100);
 });
 
 test('an update keeps missing columns and clears empty cells, and a dry run writes nothing', async () => {

@@ -7,6 +7,7 @@ import { lockSites, type SitesLock } from '../../records/write';
 import type { Columns } from '../cells/columns';
 import { refoldSummaries } from '../histories/summaries';
 import { type Kind, newTally, type Plan, type Tally } from '../kinds/kind';
+import { deferSome, writeDeferred } from './deferred';
 import { catchUp, readHoldings, siteNamed } from './holdings';
 import { importLimits } from './limits';
 import { counted } from './problems';
@@ -18,6 +19,9 @@ export interface RunOptions {
   /** Hears notes and progress. */
   say?: (line: string) => void;
 }
+
+/** How often a plan that the site's own work has overtaken is made again before the lock is kept for that. */
+const unlockedReplans = 3;
 
 async function hasRecords(
   db: Db,
@@ -40,7 +44,7 @@ async function hasRecords(
     .executeTakeFirst());
 }
 
-async function writePlan({ write }: SitesLock, { catalogue, changedAccounts }: Plan): Promise<void> {
+async function writePlan({ db, write }: SitesLock, { catalogue, changedAccounts }: Plan): Promise<void> {
   const changes = catalogue.changes();
   const accountSlots = new Set(changedAccounts.map(({ siteId, userId }) => `${siteId} ${userId}`));
   // A record that moves must give up its code first, and a user's account must move before
@@ -52,14 +56,14 @@ async function writePlan({ write }: SitesLock, { catalogue, changedAccounts }: P
     for (const siteId of new Set(some.map((change) => change.siteId))) {
       const accounts = changedAccounts.filter((account) => account.siteId === siteId);
       const writes = some.filter((change) => change.siteId === siteId).map((change) => change.write);
-      await write(siteId, writes, {
+      await write(siteId, await deferSome(db, siteId, writes), {
         emails: Object.fromEntries(accounts.map(({ userId, email }) => [userId, email])),
       });
     }
   }
 }
 
-/** Imports any kind but histories: checked at leisure, then planned again and written under the sites' locks. */
+/** Imports any kind but histories: planned at leisure, then written in one transaction under the sites' locks. */
 export async function importRecords(
   store: Store,
   kind: Kind,
@@ -97,26 +101,29 @@ export async function importRecords(
     return plan;
   }
 
-  const trial = await planWith(store.db);
+  let plan = await planWith(store.db);
   const changes = catalogue.changes();
   if (changes.length > importLimits.recordsChanged)
     throw new Error(
       `The file would change ${counted(changes.length, 'record')}, over the limit of ${counted(importLimits.recordsChanged, 'record')}. Split it.`,
     );
-  if (options.dryRun || changes.length === 0) return trial;
+  if (options.dryRun || changes.length === 0) return plan;
 
-  const plan = await lockSites(
-    store,
-    [...versions.keys(), ...changes.map(({ siteId }) => siteId)],
-    async (lock) => {
-      const changedSince = await catchUp(lock.db, snapshot, kind.reads);
-      // A removal is a move, which was allowed because the record had no work a moment ago.
-      const final =
-        changedSince || changes.some(({ write }) => !write.record) ? await planWith(lock.db) : trial;
-      await writePlan(lock, final);
-      return final;
-    },
-  );
+  const siteIds = [...versions.keys(), ...changes.map(({ siteId }) => siteId)];
+  // A removal is a move, which was allowed because the record had no work a moment ago.
+  const moves = changes.some(({ write }) => !write.record);
+  for (let replans = 0; ; replans++) {
+    const written = await lockSites(store, siteIds, async (lock) => {
+      const overtaken = await catchUp(lock.db, snapshot, kind.reads);
+      if (overtaken && replans < unlockedReplans) return false;
+      if (overtaken || moves) plan = await planWith(lock.db);
+      await writePlan(lock, plan);
+      return true;
+    });
+    if (written) break;
+    plan = await planWith(store.db);
+  }
+  await writeDeferred(store);
   for (const [siteId, timeZone] of formerZones)
     if (catalogue.site(siteId).timeZone !== timeZone) await refoldSummaries(store, catalogue.site(siteId));
   return plan;

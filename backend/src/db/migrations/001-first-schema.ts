@@ -70,6 +70,8 @@ export const firstSchema = ({ text, inKeyOrder, andLongText }: SchemaWording): s
 
   `create table history_references (reference ${text} primary key, history_id ${text} not null) ${inKeyOrder}`,
 
+  `create table deferred_writes (id ${text} primary key, site_id ${text} not null, data ${text} not null)`,
+
   `create table receipts (
     change_id ${text} not null,
     site_id ${text} not null,
