@@ -77,6 +77,8 @@ export class PushQueue {
         );
         return { current, results, position: { epoch: site.epoch, version: site.version } };
       });
+      // The nudge goes first if it can: colleagues see the work sooner, and its sender need not pull it.
+      await setImmediate();
       for (const push of group) {
         if (current.includes(push))
           push.resolve({ results: results.splice(0, push.submissions.length), ...position });
