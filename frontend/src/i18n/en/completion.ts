@@ -37,7 +37,7 @@ export const completion = {
       action: 'Continue to review',
     },
     reasons: { damaged: 'Tag is damaged', missing: 'Tag is missing', unreachable: 'Tag is out of reach' },
-    closed: 'It needs no override now. Work of yours that came late is on the job, to sign without a scan.',
+    closed: 'It needs no override now. If any of your work came late, open the job to sign it.',
     waiting: 'Waiting for a supervisor',
     waitingHint: 'Their answer appears here. Scanning the tag still works.',
     waitingOffline: 'Your request is saved on this device, and goes out when there is a signal.',

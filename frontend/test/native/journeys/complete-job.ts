@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { authenticateAsync, failNextPrompt, getEnrolledLevelAsync, SecurityLevel } from '../hardware/lock';
 import { setAirplaneMode } from '../hardware/netinfo';
 import { open, press, sees, serverHolds, serverHoldsOne, showBarcode, signIn, type } from '../support/phone';
@@ -39,6 +40,12 @@ describe('completing a job', () => {
 
     await press('Sign and complete');
     await sees('Received');
+    if (Platform.OS === 'ios') {
+      for (const words of ['Finish first: Fit new seal', 'Wrong asset', 'Saved on this device'])
+        expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(words, {
+          queue: true,
+        });
+    }
     await serverHolds('workHistory', [
       {
         status: 'pending_approval',
