@@ -74,8 +74,13 @@ describe('numbers', () => {
     ['£1,234.50', '1234.5'],
     ['12,5 €', '12.5'],
     ['(20.00)', '-20'],
+    ['1.020,50-', '-1020.5'],
+    ['100.00', '100'],
     ['8.64E+01', '86.4'],
   ])('%s is %s', (text, value) => expect(readNumber(text, undefined)).toBe(value));
+
+  test('12,- is not taken for a credit', () =>
+    expect(problemOf(() => readNumber('12,-', undefined))).toMatch(/not a number/));
 
   test('1,234 waits for a decimal mark', () => {
     expect(problemOf(() => readNumber('1,234', undefined))).toMatch(/could be 1.234 or 1234/);

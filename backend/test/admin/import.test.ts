@@ -115,6 +115,11 @@ test('rows that break a rule are refused by name, and nothing is written', async
       'code,name,site\nA,a,MILL\n a,b,MILL\nB,,MILL\nC,c,X',
       /3 problems:\n.*also on row 2.*\n.*name.*\n.*no site "X"/,
     ],
+    [
+      'assets',
+      'code,title,site\nA,a,MILL\nB,b,MILL\nC,c,MILL',
+      /1 problem:\nRow 2 and 2 more, column name: .*--map "Their column=name"/,
+    ],
     ['sites', 'code,timeZone\nMILL,BST', /not a time zone/],
     ['sops', 'code,title,step\nX,One,a\nX,Two,b', /two titles/],
     ['parts', 'code,site\nV-BELT,QUAY', /has stock records/],

@@ -12,6 +12,8 @@ const bare = (text: string): string =>
   text
     .normalize('NFKC')
     .replace(/^\((.+)\)$/, '-$1')
+    // Accounting systems such as SAP write a credit's sign last. "12,-" is no credit, though.
+    .replace(/^([^-−+]*\d)[-−]$/, '-$1')
     .replace(/^([-−+]?)\p{Sc}\s*|\s*\p{Sc}$/u, '$1');
 
 /** The decimal mark of whoever wrote this, if it could only have been one: 12,5 or 1.234.567. */

@@ -140,10 +140,7 @@ export async function readTable<C extends Columns>(
     say?.(`Read as ${file.assumedEncoding} text. If letters look wrong, add --encoding.`);
   if (ignored.length > 0) say?.(`Columns not imported: ${ignored.slice(0, 40).map(quoted).join(', ')}.`);
 
-  const problems = new Problems((name) => {
-    const heading = headings[places.get(name) ?? -1] ?? name;
-    return heading === name ? name : `${quoted(heading)} (${name})`;
-  });
+  const problems = new Problems((name) => headings[places.get(name) ?? -1]);
 
   const stated: Notation = { decimalMark, readDate: dateReader(dateOrder, dateOrder !== undefined) };
   async function notationShown(): Promise<Notation> {
