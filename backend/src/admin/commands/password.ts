@@ -1,16 +1,27 @@
 import { createInterface } from 'node:readline';
 
-import { read } from 'read';
-
 import { findAccounts, setPassword } from '../../accounts/accounts';
 import { withStore } from '../settings';
 
 async function askTwice(): Promise<string> {
-  const ask = (prompt: string): Promise<string> =>
-    read({ prompt, silent: true, replace: '*', output: process.stderr });
-  const password = await ask('New password: ');
-  if (password !== (await ask('Again: '))) throw new Error('The two passwords differ. Nothing was changed.');
-  return password;
+  // With no output, nothing that is typed shows. Ctrl-C and Ctrl-D end the lines.
+  const terminal = createInterface({ input: process.stdin, terminal: true, historySize: 0 });
+  const lines = terminal[Symbol.asyncIterator]();
+  async function ask(prompt: string): Promise<string> {
+    process.stderr.write(prompt);
+    const { done, value } = await lines.next();
+    process.stderr.write('\n');
+    if (done) throw new Error('Cancelled. Nothing was changed.');
+    return value;
+  }
+  try {
+    const password = await ask('New password: ');
+    if (password !== (await ask('Again: ')))
+      throw new Error('The two passwords differ. Nothing was changed.');
+    return password;
+  } finally {
+    terminal.close();
+  }
 }
 
 async function firstLineOfInput(): Promise<string> {
