@@ -169,6 +169,38 @@ test("the history pages, searches, opens from a figure, prints and takes in a co
   expect(await rows(page).count()).toBeLessThan(60);
 });
 
+test('a long history scrolls to its end row by row, and lets go of what is far above', async ({
+  phone,
+  server,
+}) => {
+  await server.write('riv', pastRepairs(1200));
+  const { page } = await phone('erin', { path: '/asset/pump' });
+  await expect(page.getByText('1,200 histories')).toBeVisible();
+
+  const seen = await page.getByTestId('asset-open-work').evaluate(async (inList) => {
+    let list = inList;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
+    const { top, bottom, height } = list.getBoundingClientRect();
+    const numbers = new Set<number>();
+    while (!numbers.has(1200)) {
+      await new Promise(requestAnimationFrame);
+      let drawnTo = list.querySelector('[data-testid=timeline-entry]') ? -Infinity : Infinity;
+      for (const words of list.querySelectorAll('[data-testid=timeline-entry] [dir]')) {
+        const [, number] = /^Repair (\d+)$/.exec(words.textContent!) ?? [];
+        const box = words.getBoundingClientRect();
+        drawnTo = Math.max(drawnTo, box.bottom);
+        if (number && box.bottom > top && box.top < bottom) numbers.add(Number(number));
+      }
+      if (drawnTo > bottom) list.scrollTop += height * 0.8;
+    }
+    return numbers.size;
+  });
+  expect(seen).toBe(1200);
+
+  await page.getByRole('button', { name: 'Back to the newest work' }).click();
+  await expect(rows(page).getByText('Repair 1', { exact: true })).toBeVisible();
+});
+
 test('assets are browsed beside their detail on a tablet, and read at 320 dp', async ({ phone, server }) => {
   await server.write('riv', pastRepairs(4));
   const sam = await phone('sam', { path: '/equipment', size: 'tablet' });

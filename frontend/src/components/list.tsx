@@ -1,12 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { ErrorState } from './error-state';
+import { ListCell } from './list-cell';
 import { Loading } from './loading';
 import { Notice } from './notice';
 
@@ -29,11 +30,13 @@ export interface ListProps<Item> {
   loadingMore?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
   drawDistance?: number;
+  /** Keeps the rows on screen in place when those above them go. It would also hide rows added at the top. */
+  anchored?: boolean;
 }
 
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, renderItem, itemType, extraData, listHeader, listFooter, gap = spacing.sm } = props;
-  const { onRefresh, onEndReached, listRef, drawDistance } = props;
+  const { onRefresh, onEndReached, listRef, drawDistance, anchored } = props;
   const [refreshing, setRefreshing] = useState(false);
   // A browser gives a covered screen no size. FlashList would measure that, and lose its place.
   const hidden = !useIsFocused() && Platform.OS === 'web';
@@ -41,6 +44,13 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
+
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
+      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+    ),
+    [renderItem, gap],
+  );
 
   return (
     <View style={styles.bleed}>
@@ -52,9 +62,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           keyExtractor={keyOf}
           getItemType={itemType}
           extraData={extraData}
-          renderItem={({ item, index }) => (
-            <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-          )}
+          renderItem={renderRow}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
           ListFooterComponent={
             <View style={styles.footer}>
@@ -75,8 +84,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           }
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
-          // Anchoring would hide rows that a filter or a sync adds at the top.
-          maintainVisibleContentPosition={unanchored}
+          maintainVisibleContentPosition={{ disabled: !anchored }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.gutter}
         />
@@ -84,8 +92,6 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     </View>
   );
 }
-
-const unanchored = { disabled: true };
 
 /** What follows the rows: why there are none, or why there are no more yet. */
 function ListStatus<Item>({

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
-import { usePageTitle } from '@/src/hooks/use-page-title';
 import { colors, fontCeilings, sizes, spacing } from '@/src/theme/tokens';
+import { PageTitle } from './page-title';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useInDetailPane } from './split-view';
 import { TextCeiling } from './text-ceiling';
@@ -36,9 +36,10 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const compact = useIsCompact();
   const barCeiling = compact ? fontCeilings.compactBar : fontCeilings.bar;
-  usePageTitle(useInDetailPane() ? undefined : bar.title);
+  const inPane = useInDetailPane();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]} testID={testID}>
+      {!inPane && <PageTitle title={bar.title} />}
       <TextCeiling value={barCeiling}>
         <View style={[styles.column, styles.top, compact && styles.tight]}>
           {header === undefined ? <ScreenHeader {...bar} compact={compact} /> : header}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '@/src/theme/tokens';
 import { Icon } from './icon';
@@ -13,6 +13,7 @@ export interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
+/** Shows each key at once, and lets the screen follow as it can. */
 export function SearchField({
   value,
   onChange,
@@ -21,13 +22,19 @@ export function SearchField({
   autoFocus,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const [typed, setTyped] = useOptimistic(value);
+  const type = (text: string): void =>
+    startTransition(() => {
+      setTyped(text);
+      onChange(text);
+    });
   return (
     <InputBox
       role="searchbox"
       aria-label={placeholder}
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChange}
+      value={typed}
+      onChangeText={type}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoComplete="off"
@@ -37,8 +44,8 @@ export function SearchField({
       leading={<Icon name="search" color={colors.muted} />}
       trailing={
         <>
-          {value !== '' && (
-            <IconButton plain icon="close-circle" label={t('clearSearch')} onPress={() => onChange('')} />
+          {typed !== '' && (
+            <IconButton plain icon="close-circle" label={t('clearSearch')} onPress={() => type('')} />
           )}
           {trailing}
         </>

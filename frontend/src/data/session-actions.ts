@@ -13,6 +13,7 @@ import { takeTurns } from '../sync/in-turn';
 import { decode, encode } from '../sync/stored-values';
 import { type Account, type Identity, openAccount } from './account';
 import { describeError } from './describe-problem';
+import { afterFirstScreen } from './first-screen';
 import { meIn } from './me';
 import { currentAccount, type Session, useSession } from './session';
 
@@ -25,8 +26,6 @@ export interface Credentials {
 export type SignInResult = { ok: true } | { ok: false; field: 'serverUrl' | 'password'; message: string };
 
 const identityKey = 'device/identity';
-/** Long enough for the first screen to draw before the big tables are read and the network is tried. */
-const firstScreenMs = 400;
 
 const inTurn = takeTurns();
 const { setState, getState } = useSession;
@@ -44,7 +43,9 @@ function showOnceKnown(account: Account): void {
   look();
 }
 
+/** Reads the big tables and tries the network. */
 async function warmUp(account: Account): Promise<void> {
+  if (account.engine.holds('workOrder')) await afterFirstScreen();
   if (account.signal.aborted) return;
   void pushService.register().catch(crashReports.reportError);
   await Promise.all([account.engine.start(), loadSchemas()]);
@@ -65,8 +66,7 @@ async function enter(identity: Identity, token: string, takeOver: boolean): Prom
   setState({ account, status: 'preparing' });
   showOnceKnown(account);
   // Whatever fails to load here is asked for again by the first thing that needs it.
-  const delay = account.engine.holds('workOrder') ? firstScreenMs : 0;
-  setTimeout(() => void warmUp(account).catch(() => undefined), delay);
+  warmUp(account).catch(() => undefined);
   return account;
 }
 

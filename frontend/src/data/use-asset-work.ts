@@ -3,6 +3,8 @@ import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from
 import { useAccount } from './use-account';
 import { useQueryClient } from './use-query-client';
 
+export const assetWorkKey = (assetId: string, query: object): unknown[] => ['assetWork', assetId, query];
+
 export function useAssetWork(
   assetId: string,
   query: Omit<AssetWorkQuery, 'cursor'>,
@@ -11,7 +13,7 @@ export function useAssetWork(
   const { api } = useAccount();
   return useInfiniteQuery(
     {
-      queryKey: ['assetWork', assetId, query],
+      queryKey: assetWorkKey(assetId, query),
       queryFn: ({ pageParam, signal }) => api.assetWork(assetId, { ...query, cursor: pageParam }, signal),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: ({ cursor }) => cursor,

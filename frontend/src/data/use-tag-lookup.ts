@@ -1,11 +1,13 @@
 import { type MemoryRecords, type RecordOf, tagKey } from '@millwright/domain';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useEngine } from './use-engine';
 
 const taggedEntities = ['asset', 'part', 'meter'] as const;
 type Tagged = (typeof taggedEntities)[number];
 
 export type TagMatch = { [E in Tagged]: { entity: E; record: RecordOf<E>; value: string } }[Tagged];
+
+const indexGapMs = 200;
 
 /** A table keeps its identity until it changes, so its index is built once and goes with it. */
 const indexes = new WeakMap<object, Map<string, RecordOf<Tagged>>>();
@@ -34,4 +36,15 @@ function findByTag(records: MemoryRecords, values: readonly string[]): TagMatch 
 export function useTagLookup(): (values: readonly string[]) => TagMatch | undefined {
   const { records } = useEngine();
   return useCallback((values) => findByTag(records, values), [records]);
+}
+
+/** Indexes a large site's tags while the camera is being aimed, and not once it has read one. */
+export function useEarlyTagIndex(): void {
+  const { records } = useEngine();
+  useEffect(() => {
+    const timers = taggedEntities.map((entity, turn) =>
+      setTimeout(() => indexOf(records.all(entity)), (turn + 1) * indexGapMs),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [records]);
 }

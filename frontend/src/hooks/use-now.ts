@@ -1,22 +1,20 @@
 import { toInstant, type Instant } from '@millwright/domain';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { onForegroundChange } from '@/src/device/connectivity';
 
 const staleMs = 60_000;
 
 /** The time when the screen last came into view, to the minute. It does not tick, so nothing runs at rest. */
 export function useNow(): Instant {
+  const navigation = useNavigation();
   const [now, setNow] = useState(Date.now);
-  useFocusEffect(
-    useCallback(() => {
-      const refresh = (): void => {
-        const moment = Date.now();
-        setNow((shown) => (Math.abs(moment - shown) < staleMs ? shown : moment));
-      };
-      refresh();
-      return onForegroundChange(refresh);
-    }, []),
-  );
+  useEffect(() => {
+    const refresh = (): void => {
+      if (Math.abs(Date.now() - now) >= staleMs) setNow(Date.now());
+    };
+    const stops = [navigation.addListener('focus', refresh), onForegroundChange(refresh)];
+    return () => stops.forEach((stop) => stop());
+  }, [navigation, now]);
   return toInstant(now);
 }

@@ -1,15 +1,12 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
-/**
- * The items whose text holds every word of the query, in their own order.
- * Filtering lags behind typing rather than holding it up. `textOf` should be a stable function.
- */
+/** The items whose text holds every word of the query, in their own order. `textOf` should be a stable function. */
 export function useSearch<Item>(
   items: readonly Item[],
   query: string,
   textOf: (item: Item) => string,
 ): readonly Item[] {
-  const wanted = useDeferredValue(query).trim().toLowerCase();
+  const wanted = query.trim().toLowerCase();
   const searching = wanted !== '';
   const texts = useMemo(
     () => (searching ? items.map((item) => textOf(item).toLowerCase()) : []),

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
 import { Columns } from '@/src/components/columns';
 import { IconButton } from '@/src/components/icon-button';
+import { Later } from '@/src/components/later';
 import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
 import { hideToast } from '@/src/components/toast';
@@ -20,7 +21,6 @@ import { PartsSection } from '@/src/features/work/parts-section';
 import { submitTap } from '@/src/features/work/submit-tap';
 import { TasksSection } from '@/src/features/work/tasks-section';
 import { TimeSection } from '@/src/features/work/time-section';
-import { useDrawnCount } from '@/src/features/work/use-drawn-count';
 import { useWhen } from '@/src/features/work/use-when';
 import type { WorkEditor } from '@/src/features/work/work-editor';
 import { FilesSection } from '@/src/features/work/work-files';
@@ -50,7 +50,6 @@ export function JobView({ editor, job, timer }: JobViewProps): ReactElement {
   const asset = useRecord('asset', job.assetId);
   const sop = useRecord('sop', job.sopId);
   const { showMissing, pointOut, scrollRef, contentRef, firstMissingRef } = useMissingTasks();
-  const belowFold = useDrawnCount(1, 0, 1) > 0;
   const readOnly = !isOutstanding(job);
   const warnings = asset?.warnings ?? [];
   const hasWarnings = warnings.length > 0;
@@ -116,17 +115,15 @@ export function JobView({ editor, job, timer }: JobViewProps): ReactElement {
           <DowntimeTile {...{ editor, job, asset }} />
         </Columns>
         <TasksSection {...{ editor, readOnly, showMissing, firstMissingRef }} />
-        <PartsSection {...{ editor, readOnly }} assetId={job.assetId} />
-        {belowFold && (
-          <>
-            <OriginalRequest job={job} />
-            {/* Until approval the crew can still add and correct their own time. */}
-            <TimeSection editor={editor} readOnly={readOnly && job.status !== 'completed'} />
-            <FilesSection {...{ editor, readOnly }} />
-            <HandoverSection {...{ editor, readOnly }} />
-            <JobDetails {...{ job, hasWarnings }} />
-          </>
-        )}
+        <Later>
+          <PartsSection {...{ editor, readOnly }} assetId={job.assetId} />
+          <OriginalRequest job={job} />
+          {/* Until approval the crew can still add and correct their own time. */}
+          <TimeSection editor={editor} readOnly={readOnly && job.status !== 'completed'} />
+          <FilesSection {...{ editor, readOnly }} />
+          <HandoverSection {...{ editor, readOnly }} />
+          <JobDetails {...{ job, hasWarnings }} />
+        </Later>
       </View>
     </Screen>
   );

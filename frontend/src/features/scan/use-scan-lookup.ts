@@ -1,6 +1,6 @@
 import type { MemoryRecords, RecordOf } from '@millwright/domain';
 import { useEngine } from '@/src/data/use-engine';
-import { useTagLookup } from '@/src/data/use-tag-lookup';
+import { useEarlyTagIndex, useTagLookup } from '@/src/data/use-tag-lookup';
 import type { Scan } from '@/src/features/scanner/scan';
 
 export const scannable = ['asset', 'part', 'meter'] as const;
@@ -21,6 +21,7 @@ function findByCode(records: MemoryRecords, values: readonly string[]): Scanned 
 export function useScanLookup(): (scan: Scan) => Scanned | undefined {
   const { records } = useEngine();
   const findByTag = useTagLookup();
+  useEarlyTagIndex();
   return ({ values, method }) =>
     findByTag(values) ?? (method === 'typed' ? findByCode(records, values) : undefined);
 }

@@ -1,12 +1,12 @@
 import type { Role } from '@millwright/domain';
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
-import { ModuleLink } from './module-link';
+import { type ModuleItemProps, ModuleLink } from './module-link';
 import { dockModules, moduleOfRoute } from './modules';
 import { usePlace } from './use-place';
 
@@ -15,49 +15,50 @@ const fullScreenRoutes = ['sign-in', 'job/[id]/confirm', 'job/[id]/review'];
 
 export function Dock({ role }: { role: Role }): ReactElement | null {
   const { t } = useTranslation('shell');
-  const { route, onTab } = usePlace();
-  const compact = useIsCompact();
+  const { route, open } = usePlace();
+  const modules = useMemo(() => dockModules(role), [role]);
   if (fullScreenRoutes.includes(route)) return null;
 
   const current = moduleOfRoute(route)?.key;
   return (
     <View role="navigation" aria-label={t('mainNavigation')} style={styles.dock}>
-      {dockModules(role).map((module) => {
-        const active = module.key === current;
-        const label = t(`modules.${module.key}.short`);
-        return (
-          <ModuleLink
-            key={module.key}
-            {...{ module, label, active, onTab }}
-            style={[styles.item, compact && styles.tight]}
-          >
-            {module.key === 'scan' ? (
-              <View style={[styles.glyph, styles.scan]}>
-                <Icon name="scan" color={colors.onAccent} />
-              </View>
-            ) : (
-              <View style={styles.glyph}>
-                <Icon
-                  name={active ? module.icon : `${module.icon}-outline`}
-                  size={22}
-                  color={active ? colors.green : colors.muted}
-                />
-              </View>
-            )}
-            <Text
-              tone={active ? 'green' : 'neutral'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={compact ? 1 : 1.15}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </ModuleLink>
-        );
-      })}
+      {modules.map((module) => (
+        <DockItem key={module.key} module={module} active={module.key === current} onOpen={open} />
+      ))}
     </View>
   );
 }
+
+const DockItem = memo(function DockItem({ module, active, onOpen }: ModuleItemProps): ReactElement {
+  const { t } = useTranslation('shell');
+  const compact = useIsCompact();
+  const label = t(`modules.${module.key}.short`);
+  return (
+    <ModuleLink {...{ module, label, active, onOpen }} style={[styles.item, compact && styles.tight]}>
+      {module.key === 'scan' ? (
+        <View style={[styles.glyph, styles.scan]}>
+          <Icon name="scan" color={colors.onAccent} />
+        </View>
+      ) : (
+        <View style={styles.glyph}>
+          <Icon
+            name={active ? module.icon : `${module.icon}-outline`}
+            size={22}
+            color={active ? colors.green : colors.muted}
+          />
+        </View>
+      )}
+      <Text
+        tone={active ? 'green' : 'neutral'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={compact ? 1 : 1.15}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </ModuleLink>
+  );
+});
 
 const styles = StyleSheet.create({
   dock: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
@@ -6,8 +5,6 @@ import { usePlace } from './use-place';
 
 export function HomeButton(): ReactElement {
   const { t } = useTranslation('shell');
-  const { onTab } = usePlace();
-  return (
-    <Button label={t('goHome')} onPress={() => (onTab ? router.navigate('/') : router.dismissTo('/'))} />
-  );
+  const { open } = usePlace();
+  return <Button label={t('goHome')} onPress={() => open('/')} />;
 }

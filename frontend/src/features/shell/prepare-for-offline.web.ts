@@ -1,13 +1,10 @@
 import { ctx as routes } from 'expo-router/_ctx';
 import { SheetPanel } from '@/src/components/sheet-panel.web';
+import { afterFirstScreen, pause } from '@/src/data/first-screen';
 import { onLinkChange } from '@/src/device/connectivity';
 
 /** Safari has no requestIdleCallback. A short pause between screens leaves room for a tap everywhere. */
 const pauseMs = 20;
-/** Lets the first screen draw and fill before anything competes with it. */
-const headStartMs = 500;
-
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** A job is what is most often opened first. */
 const isJob = (route: string): number => Number(route.startsWith('./job/'));
@@ -28,7 +25,7 @@ async function installWorker(): Promise<void> {
 }
 
 async function prepare(): Promise<void> {
-  await pause(headStartMs);
+  await afterFirstScreen();
   await Promise.all([loadScreens(), installWorker()]);
   document.documentElement.dataset.offlineReady = '';
 }

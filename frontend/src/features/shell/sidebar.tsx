@@ -15,7 +15,7 @@ import { usePlace } from './use-place';
 export function Sidebar({ role }: { role: Role }): ReactElement | null {
   const { t } = useTranslation('shell');
   const { top } = useSafeAreaInsets();
-  const { route, onTab } = usePlace();
+  const { route, open } = usePlace();
   const [collapsed, setCollapsed] = useState(false);
   if (route === 'sign-in') return null;
 
@@ -36,7 +36,8 @@ export function Sidebar({ role }: { role: Role }): ReactElement | null {
           return (
             <ModuleLink
               key={module.key}
-              {...{ module, label, active, onTab }}
+              {...{ module, label, active }}
+              onOpen={open}
               style={[styles.item, active && styles.active]}
             >
               <Icon

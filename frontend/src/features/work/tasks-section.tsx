@@ -8,12 +8,12 @@ import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { useFormat } from '@/src/data/use-format';
+import { useDrawnCount } from '@/src/hooks/use-drawn-count';
 import { colors, sizes, spacing } from '@/src/theme/tokens';
 import { numbered, type WorkSectionProps } from './section-props';
 import { submitTap } from './submit-tap';
 import { TaskRow } from './task-row';
 import { NewTaskSheet, TaskNoteSheet, TaskRecordSheet } from './task-sheets';
-import { useDrawnCount } from './use-drawn-count';
 import { useOpenSheet } from './use-open-sheet';
 import { useWhen } from './use-when';
 import { useWorkSelect } from './work-editor';
@@ -25,7 +25,7 @@ interface TasksSectionProps extends WorkSectionProps {
   firstMissingRef?: Ref<View>;
 }
 
-const screenful = 8;
+const screenful = 5;
 
 export const TasksSection = memo(function TasksSection(props: TasksSectionProps): ReactElement | null {
   const { editor, readOnly = false, step, showMissing = false, firstMissingRef } = props;

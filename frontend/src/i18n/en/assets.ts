@@ -144,6 +144,7 @@ export const assets = {
     foundOnDevice: '{{count, number}} found on this device',
     olderNeedsServer: 'Older records need a connection.',
     searchedDevice: 'Only the records on this device were searched. Connect to search them all.',
+    showNewer: 'Back to the newest work',
     gap: 'Also on this device. Records in between are not loaded.',
     none: 'No history for this asset',
     noneHint: 'Jobs, inspections, requests and readings appear here.',

@@ -1,21 +1,27 @@
-import type { AssetScope } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/src/components/chip-group';
+import type { Scope } from './use-scope';
 
-interface ScopeChoiceProps {
-  value: AssetScope;
-  onChange: (scope: AssetScope) => void;
-  hasComponents: boolean;
-  hasParent: boolean;
+export function ScopeChoice({
+  scope,
+  showLabel,
+}: {
+  scope: Scope;
   showLabel?: boolean;
-}
-
-export function ScopeChoice({ hasComponents, hasParent, ...choice }: ScopeChoiceProps): ReactElement | null {
+}): ReactElement | null {
   const { t } = useTranslation('assets');
-  const offered = { asset: true, components: hasComponents, parent: hasParent };
+  const offered = { asset: true, components: scope.familyIds.length > 1, parent: Boolean(scope.parent) };
   const options = (['asset', 'components', 'parent'] as const)
-    .filter((scope) => offered[scope])
+    .filter((value) => offered[value])
     .map((value) => ({ value, label: t(`scope.${value}`) }));
-  return options.length > 1 ? <ChipGroup label={t('scope.label')} options={options} {...choice} /> : null;
+  if (options.length < 2) return null;
+  return (
+    <ChipGroup
+      label={t('scope.label')}
+      value={scope.value}
+      onChange={scope.choose}
+      {...{ options, showLabel }}
+    />
+  );
 }

@@ -20,9 +20,8 @@ const mostRows = 2000;
 /** Shares the history as it is scoped and filtered on screen, fetching the rows that have not been scrolled to. */
 export function useShareHistory(
   { asset, scope, filter }: TimelineView,
-  timeline: Timeline,
   figures: AssetFigures,
-): { share: () => void; busy: boolean } {
+): { share: (timeline: Timeline) => void; busy: boolean } {
   const { t } = useTranslation('assets');
   const { api, engine } = useAccount();
   const { user, site } = useMe();
@@ -72,8 +71,8 @@ export function useShareHistory(
     { kind: 'list', title: t('pdf.warnings'), items: asset.warnings },
   ];
 
-  async function build(): Promise<PdfPage> {
-    const whole = timeline.reach === 'all';
+  async function build(timeline: Timeline): Promise<PdfPage> {
+    const whole = timeline.reach === 'all' && !timeline.skipsNewer;
     const onScreen = [...timeline.entries, ...timeline.beyond];
     const run = whole || timeline.offline ? undefined : await fetchRun();
     const { entries } = mergeTimeline(run, onScreen, () => true);
@@ -113,5 +112,5 @@ export function useShareHistory(
     };
   }
 
-  return { share: () => void share(build), busy };
+  return { share: (timeline) => void share(() => build(timeline)), busy };
 }

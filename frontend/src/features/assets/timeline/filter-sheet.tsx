@@ -15,7 +15,8 @@ const kinds = ['job', 'direct', 'inspection', 'request', 'reading'] as const;
 
 interface FilterSheetProps {
   filter: TimelineFilter;
-  onChange: (filter: TimelineFilter) => void;
+  /** Given only the conditions that change. */
+  onChange: (conditions: TimelineFilter) => void;
   onClose: () => void;
   scopeChoice: ReactNode;
 }
@@ -29,7 +30,6 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
     [users],
   );
   const [choosingEngineer, setChoosingEngineer] = useState(false);
-  const set = (change: TimelineFilter): void => onChange({ ...filter, ...change });
   const { from, to, engineerId } = filter;
 
   return (
@@ -48,7 +48,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
           ...kinds.map((value) => ({ value, label: t(`filter.kinds.${value}`) })),
         ]}
         value={filter.kind}
-        onChange={(kind) => set({ kind })}
+        onChange={(kind) => onChange({ kind })}
       />
       <SelectField
         label={t('filter.engineer')}
@@ -61,7 +61,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
               plain
               icon="close"
               label={t('history.remove', { filter: t('filter.engineer') })}
-              onPress={() => set({ engineerId: undefined })}
+              onPress={() => onChange({ engineerId: undefined })}
             />
           )
         }
@@ -71,7 +71,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
         mode="date"
         label={t('filter.from')}
         value={from}
-        onChange={(day) => set({ from: day })}
+        onChange={(day) => onChange({ from: day })}
         timeZone={timeZone}
       />
       <DateTimeInput
@@ -79,7 +79,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
         mode="date"
         label={t('filter.to')}
         value={to}
-        onChange={(day) => set({ to: day })}
+        onChange={(day) => onChange({ to: day })}
         timeZone={timeZone}
         error={from && to && to < from ? t('filter.backwards') : undefined}
       />
@@ -92,7 +92,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
         describe={({ name }) => ({ title: name, icon: 'person' })}
         selectedKey={engineerId}
         onPick={({ id }) => {
-          set({ engineerId: id });
+          onChange({ engineerId: id });
           setChoosingEngineer(false);
         }}
       />

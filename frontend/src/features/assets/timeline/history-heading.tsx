@@ -1,9 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/src/components/chip';
-import { IconButton } from '@/src/components/icon-button';
 import { Inline } from '@/src/components/inline';
-import { SearchField } from '@/src/components/search-field';
 import { Section } from '@/src/components/section';
 import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
@@ -12,6 +10,7 @@ import { useWhen } from '@/src/features/work/use-when';
 import { dotted } from '../dotted';
 import { filterLabels, isFiltered } from './filter-labels';
 import { FilterSheet } from './filter-sheet';
+import { HistorySearch } from './history-search';
 import { isHistory } from './merge-timeline';
 import type { HistoryFilter } from './use-history-filter';
 import type { Timeline } from './use-timeline';
@@ -39,19 +38,20 @@ export function HistoryHeading({
   const format = useFormat();
   const { moment } = useWhen();
   const [filtering, setFiltering] = useState(false);
-  const { conditions, setConditions } = search;
-  const labels = filterLabels(conditions, { records, format, timeZone });
-  const { entries, beyond, reach, offline, asOf } = timeline;
+  const { filter, amend } = search;
+  const labels = filterLabels(filter, { records, format, timeZone });
+  const { entries, beyond, reach, offline, asOf, skipsNewer } = timeline;
 
   function extent(): string | undefined {
-    if (isFiltered(search.filter)) {
+    if (isFiltered(filter)) {
       const count = entries.length + beyond.length;
+      if (skipsNewer) return undefined;
       if (reach === 'all') return t('history.found', { count });
       if (offline) return t('history.foundOnDevice', { count });
       return count > 0 ? t('history.foundSoFar', { count }) : undefined;
     }
     if (total === 0) return undefined;
-    const shown = offline ? entries.filter(isHistory).length : total;
+    const shown = offline && !skipsNewer ? entries.filter(isHistory).length : total;
     if (shown >= total) return t('history.total', { count: shown });
     return t(reach === 'device' ? 'history.onDevice' : 'history.latestOf', { shown, total });
   }
@@ -61,20 +61,7 @@ export function HistoryHeading({
       title={t('history.title')}
       aside={dotted([offline && asOf && t('history.asOf', { when: moment(asOf) }), extent()])}
     >
-      <SearchField
-        value={search.text}
-        onChange={search.setText}
-        placeholder={t('history.search')}
-        trailing={
-          <IconButton
-            plain
-            icon="options"
-            tone="green"
-            label={t('history.filter')}
-            onPress={() => setFiltering(true)}
-          />
-        }
-      />
+      <HistorySearch key={search.replacements} search={search} onFilter={() => setFiltering(true)} />
       {labels.length > 0 && (
         <Inline>
           {labels.map(({ field, label }) => (
@@ -83,15 +70,15 @@ export function HistoryHeading({
               icon="close"
               label={label}
               accessibilityLabel={t('history.remove', { filter: label })}
-              onPress={() => setConditions({ ...conditions, [field]: undefined })}
+              onPress={() => amend({ [field]: undefined })}
             />
           ))}
         </Inline>
       )}
       {filtering && (
         <FilterSheet
-          filter={conditions}
-          onChange={setConditions}
+          filter={filter}
+          onChange={amend}
           onClose={() => {
             setFiltering(false);
             onFiltered();

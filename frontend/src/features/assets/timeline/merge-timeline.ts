@@ -5,11 +5,13 @@ export type HistoryEntry = Extract<TimelineEntry, { kind: 'job' | 'direct' }>;
 export const isHistory = (entry: TimelineEntry): entry is HistoryEntry =>
   entry.kind === 'job' || entry.kind === 'direct';
 
-/** An unbroken run of the server's rows, from the newest down. */
+/** An unbroken run of the server's rows, newest first. */
 export interface ServerRun {
   entries: readonly TimelineEntry[];
   /** The server has nothing older. */
   complete: boolean;
+  /** It does not begin with the server's newest. */
+  skipsNewer?: boolean;
 }
 
 export interface MergedTimeline {
@@ -32,7 +34,10 @@ export function mergeTimeline(
   for (const entry of run?.entries ?? []) if (!byKey.has(entryKey(entry))) byKey.set(entryKey(entry), entry);
   for (const entry of held) byKey.set(entryKey(entry), entry);
 
-  const sorted = [...byKey.values()].filter(matches).sort(newestEntryFirst);
+  const top = run?.skipsNewer ? run.entries[0] : undefined;
+  const sorted = [...byKey.values()]
+    .filter((entry) => matches(entry) && (!top || newestEntryFirst(top, entry) <= 0))
+    .sort(newestEntryFirst);
   const horizon = run && !run.complete ? run.entries.at(-1) : undefined;
   const cut = horizon ? sorted.findIndex((entry) => newestEntryFirst(horizon, entry) < 0) : -1;
   return cut < 0

@@ -1,33 +1,26 @@
 import type { TimelineFilter } from '@millwright/domain';
-import { useEffect, useMemo, useState } from 'react';
-
-const typingPauseMs = 200;
+import { useCallback, useState } from 'react';
 
 export interface HistoryFilter {
-  text: string;
-  setText: (text: string) => void;
-  conditions: TimelineFilter;
-  setConditions: (conditions: TimelineFilter) => void;
-  /** The conditions with the search text, once typing has paused. */
   filter: TimelineFilter;
+  /** Changes these conditions, and keeps the others. */
+  amend: (conditions: TimelineFilter) => void;
   /** Drops the search text along with the old conditions. */
   replace: (conditions: TimelineFilter) => void;
+  /** Rises at each replacement, for the search field to start afresh. */
+  replacements: number;
 }
 
 export function useHistoryFilter(): HistoryFilter {
-  const [text, setText] = useState('');
-  const [settledText, setSettledText] = useState('');
-  const [conditions, setConditions] = useState<TimelineFilter>({});
-  useEffect(() => {
-    const pause = setTimeout(() => setSettledText(text.trim()), typingPauseMs);
-    return () => clearTimeout(pause);
-  }, [text]);
-  const filter = useMemo(() => ({ ...conditions, q: settledText || undefined }), [conditions, settledText]);
-
-  function replace(next: TimelineFilter): void {
-    setText('');
-    setSettledText('');
-    setConditions(next);
-  }
-  return { text, setText, conditions, setConditions, filter, replace };
+  const [filter, setFilter] = useState<TimelineFilter>({});
+  const [replacements, setReplacements] = useState(0);
+  const amend = useCallback(
+    (conditions: TimelineFilter) => setFilter((old) => ({ ...old, ...conditions })),
+    [],
+  );
+  const replace = useCallback((conditions: TimelineFilter) => {
+    setFilter(conditions);
+    setReplacements((count) => count + 1);
+  }, []);
+  return { filter, amend, replace, replacements };
 }

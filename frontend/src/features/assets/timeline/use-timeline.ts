@@ -11,12 +11,13 @@ import {
 } from '@millwright/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { describeError } from '@/src/data/describe-problem';
-import { useAssetWork } from '@/src/data/use-asset-work';
+import { assetWorkKey, useAssetWork } from '@/src/data/use-asset-work';
 import { useMe } from '@/src/data/use-me';
 import { useRecentTimeline } from '@/src/data/use-recent-timeline';
 import { useSelect } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
 import { mergeTimeline, type MergedTimeline, type ServerRun } from './merge-timeline';
+import { type PageWindow, usePageWindow } from './use-page-window';
 
 const rowsPerPage = 100;
 
@@ -28,7 +29,7 @@ export interface TimelineView {
   filter: TimelineFilter;
 }
 
-export interface Timeline extends MergedTimeline {
+export interface Timeline extends MergedTimeline, PageWindow {
   /** How far back the rows reach without a hole: to the start, part of the way, or with no such promise. */
   reach: 'all' | 'latest' | 'device';
   offline: boolean;
@@ -39,7 +40,8 @@ export interface Timeline extends MergedTimeline {
   retry: () => Promise<unknown>;
 }
 
-const runOf = (pages: readonly AssetWorkResponse[]): ServerRun => ({
+const runOf = (pages: readonly AssetWorkResponse[], skipsNewer = false): ServerRun => ({
+  skipsNewer,
   entries: pages.flatMap(({ timeline }) => timeline),
   complete: pages.at(-1)?.cursor === null,
 });
@@ -48,7 +50,8 @@ const runOf = (pages: readonly AssetWorkResponse[]): ServerRun => ({
 export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): Timeline {
   const { timeZone } = useMe().site;
   const { online, lastSyncedAt } = useSyncStatus();
-  const query = useAssetWork(asset.id, { ...filter, scope, limit: rowsPerPage });
+  const asked = { ...filter, scope, limit: rowsPerPage };
+  const query = useAssetWork(asset.id, asked);
   const recent = useRecentTimeline(assetIds[0] ?? asset.id);
   const lists = useSelect(
     (records) =>
@@ -57,6 +60,8 @@ export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): T
   );
 
   const pages = query.data?.pages;
+  const pageWindow = usePageWindow(assetWorkKey(asset.id, asked), query.data);
+  const { skipsNewer } = pageWindow;
   const stored = pages ? undefined : recent.page;
   const { run, merged } = useMemo(() => {
     const held = lists.flatMap((list, index) => {
@@ -65,10 +70,10 @@ export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): T
     });
     // The stored rows are one asset's, so they are no unbroken run of several assets' work.
     const storedRun = stored && assetIds.length === 1 ? runOf([stored]) : undefined;
-    const serverRun = pages ? runOf(pages) : storedRun;
+    const serverRun = pages ? runOf(pages, skipsNewer) : storedRun;
     const known = serverRun ? held : [...(stored?.timeline ?? []), ...held];
     return { run: serverRun, merged: mergeTimeline(serverRun, known, timelineMatcher(filter, timeZone)) };
-  }, [lists, assetIds.length, pages, stored, filter, timeZone]);
+  }, [lists, assetIds.length, pages, skipsNewer, stored, filter, timeZone]);
 
   const offline = !online;
   const stalled = offline || query.isError;
@@ -84,6 +89,7 @@ export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): T
   const shown = useMemo(() => (stalled ? merged : { ...merged, beyond: [] }), [merged, stalled]);
   return {
     ...shown,
+    ...pageWindow,
     reach: run ? (run.complete ? 'all' : 'latest') : 'device',
     offline,
     asOf: pages ? toInstant(query.dataUpdatedAt) : run ? recent.fetchedAt : lastSyncedAt,

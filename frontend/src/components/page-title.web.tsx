@@ -16,7 +16,8 @@ function focusHeading(): void {
 /** Long enough for the screen to be painted first, and for a field of its own to claim the focus. */
 const settleMs = 200;
 
-export function usePageTitle(title: string | undefined): void {
+/** A component, because a focus effect renders its owner a second time. */
+export function PageTitle({ title }: { title?: string }): null {
   useFocusEffect(
     useCallback(() => {
       if (title === undefined) return;
@@ -28,4 +29,5 @@ export function usePageTitle(title: string | undefined): void {
       };
     }, [title]),
   );
+  return null;
 }
