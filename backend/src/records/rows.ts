@@ -1,5 +1,6 @@
 import {
   type Entity,
+  importedHistory,
   type Instant,
   later,
   leavesDevicesAt,
@@ -21,7 +22,11 @@ function naturalKeyOf({ entity, record }: Write): string | null {
   return key === undefined ? null : naturalKey(key);
 }
 
-export const parseRecord = <E extends Entity>(data: string): RecordOf<E> => JSON.parse(data) as RecordOf<E>;
+/** An imported history is stored without the fields that it leaves blank, which would double its size. */
+export function parseRecord<E extends Entity>(data: string): RecordOf<E> {
+  const stored = JSON.parse(data);
+  return (stored.imported ? importedHistory(stored) : stored) as RecordOf<E>;
+}
 
 export function recordRow(siteId: string, write: Write, version: number, keepUntil: Instant): RecordRow {
   const { entity, id, record } = write;

@@ -40,7 +40,7 @@ export function timelineRow<E extends TimelineEntity>(
   siteId: string,
   entity: E,
   record: RecordOf<E>,
-  batch = 0,
+  { batch, stored }: { batch: number; stored: object } = { batch: 0, stored: record },
 ): TimelineRow {
   const entry = timelineEntry(entity, record);
   const history = entry.kind === 'job' || entry.kind === 'direct' ? entry : undefined;
@@ -59,7 +59,7 @@ export function timelineRow<E extends TimelineEntity>(
     people: spaced(peopleOf(entry)),
     parts: spaced(history?.parts.flatMap(({ partId }) => partId ?? []) ?? []),
     search: searchTextOf(entry),
-    data: JSON.stringify(record),
+    data: JSON.stringify(stored),
   };
 }
 

@@ -60,6 +60,13 @@ describe('CSV as people save it', () => {
     );
   });
 
+  test('an ambiguous date follows the others in the file, unless they disagree', async () => {
+    const dates = (...written) => read(['completedAt', ...written].join('\n'), {}, histories);
+    expect((await dates('01/02/2024', '03/25/2024'))[0].completedAt.day).toBe('2024-01-02');
+    await expect(dates('01/02/2024', '25/03/2024', '03/25/2024')).rejects.toThrow(/Row 4.*dmy order/);
+    await expect(dates('25/03/2024', '03/25/2024', '01/02/2024')).rejects.toThrow(/Row 4.*ambiguous/);
+  });
+
   test('every problem is listed with its row and column', async () => {
     const failure = read('Title\n\ncode,name,unitCost\n,a,1\nB,#REF!,x\nC,Oil, ISO 46,2\nD,cut\n');
     await expect(failure).rejects.toThrow(

@@ -14,6 +14,7 @@ import { startSession } from '../../src/accounts/sessions';
 import { renewEpoch } from '../../src/db/organisation';
 import { openStore, type Store } from '../../src/db/store';
 import { tableNames } from '../../src/db/tables';
+import { parseRecord } from '../../src/records/rows';
 import { writeSite } from '../../src/records/write';
 import { startServer } from '../../src/server';
 import { emptyDatabase } from './database';
@@ -117,7 +118,7 @@ export async function startStandIn({ webRoot, records = [] }: { webRoot?: string
           .select(['entity', 'id', 'data'])
           .where('site_id', '=', siteId)
           .execute();
-        for (const { entity, id, data } of rows) if (data) stored.set(entity, id, JSON.parse(data));
+        for (const { entity, id, data } of rows) if (data) stored.set(entity, id, parseRecord(data));
       }
       return stored;
     },

@@ -26,12 +26,18 @@ async function* historyRows(
   for (const { siteId, record: asset } of inCodeOrder(catalogue, 'asset')) {
     if (!wanted(siteId)) continue;
     for await (const history of approvedHistories(db, asset.id)) {
+      const { description, cause, actionTaken, downtimeMinutes, cost, planned } = history;
       yield {
-        ...history,
         // Its id lets an import recognise work that was recorded in the app.
         reference: history.imported ? history.reference : history.id,
         asset: asset.code,
         completedAt: writtenDateOf(history.completedAt, catalogue.site(siteId).timeZone, 'start'),
+        description,
+        cause,
+        actionTaken,
+        downtimeMinutes,
+        cost,
+        planned,
       };
     }
   }

@@ -7,12 +7,13 @@ import type { Store } from '../../db/store';
 import type { Db, TimelineRow } from '../../db/tables';
 import { insertShortlists, siteList } from '../../timeline/rows';
 import { Steps } from '../import/steps';
-import type { Spool } from './spool';
+import type { ListEntry, Spool } from './spool';
 
 const insertTimeline = bulkInsert('timeline');
 const upsertReferences = bulkInsert('history_references', ['reference']);
 
 export const rowsPerStep = 2000;
+const keysPerStep = 5000;
 /** Staged rows need not reach the disk one step at a time: the commit that publishes them flushes them all. */
 const sqliteWhileStaging = ['synchronous = normal', 'wal_autocheckpoint = 8000'];
 const sqliteAsUsual = ['synchronous = full', 'wal_autocheckpoint = 1000'];
@@ -48,9 +49,12 @@ export class Batch {
     progress: Record<'written' | 'listed', (done: number) => void>,
   ): Promise<void> {
     await this.setPragmas(sqliteWhileStaging);
-    await this.inSteps(rows, insertTimeline, progress.written);
-    await this.inSteps(spool.siteListRows(this.number), insertShortlists, progress.listed);
-    await this.inSteps(spool.newReferences(), upsertReferences);
+    await this.inSteps(rows, insertTimeline, { progress: progress.written });
+    await this.inSteps(spool.siteListRows(this.number), insertShortlists, {
+      perStep: keysPerStep,
+      progress: progress.listed,
+    });
+    await this.inSteps(spool.newReferences(), upsertReferences, { perStep: keysPerStep });
     await this.inSteps(spool.replacedIds(), (db, ids) =>
       forKeys(ids, (some) =>
         db
@@ -70,8 +74,12 @@ export class Batch {
   }
 
   /** Deletes the copies that were replaced, and gives up the claim. */
-  async end(replacedIds: Iterable<string>): Promise<void> {
-    await this.inSteps(replacedIds, tidy);
+  async end(spool: Spool): Promise<void> {
+    await this.setPragmas(sqliteWhileStaging);
+    // Left to `tidy`, these would be deleted in the order of their ids, from all over the lists.
+    await this.inSteps(spool.replacedListEntries(), (db, entries) => unlist(db, entries, '<', this.number));
+    await this.inSteps(spool.replacedIds(), tidy);
+    await this.setPragmas(sqliteAsUsual);
     await this.store.db
       .updateTable('organisation')
       .set({ staging_by: null })
@@ -107,16 +115,29 @@ export class Batch {
   private async inSteps<Item>(
     items: Iterable<Item>,
     write: (db: Db, some: Item[]) => Promise<unknown>,
-    progress?: (done: number) => void,
+    { perStep = rowsPerStep, progress }: { perStep?: number; progress?: (done: number) => void } = {},
   ): Promise<void> {
     let done = 0;
-    await this.steps.each(items, rowsPerStep, async (some) => {
+    await this.steps.each(items, perStep, async (some) => {
       await this.store.db.transaction().execute(async (db) => {
         await write(db, some);
         await this.requireClaim(db);
       });
       progress?.((done += some.length));
     });
+  }
+}
+
+async function unlist(db: Db, entries: readonly ListEntry[], is: '=' | '<', batch: number): Promise<void> {
+  for (const list of new Set(entries.map((entry) => entry.list))) {
+    const positions = entries.flatMap((entry) => (entry.list === list ? entry.position : []));
+    await forKeys(positions, (some) =>
+      db
+        .deleteFrom('shortlists')
+        .where('list', '=', list)
+        .where('position', 'in', some)
+        .where('batch', is, batch),
+    );
   }
 }
 
@@ -129,21 +150,12 @@ async function tidy(db: Db, ids: readonly string[]): Promise<void> {
       .where((row) => row.or([row('batch', '>', published), row('replaced_in', '<=', published)]))
       .returning(['site_id', 'kind', 'batch', 'position']),
   );
-  const lists = new Map<string, { list: string; batch: number; positions: string[] }>();
-  for (const { site_id, kind, batch, position } of deleted) {
-    const list = siteList(site_id, kind);
-    const entries = lists.get(`${list} ${batch}`) ?? { list, batch, positions: [] };
-    lists.set(`${list} ${batch}`, entries);
-    entries.positions.push(position);
+  for (const batch of new Set(deleted.map((row) => row.batch))) {
+    const entries = deleted
+      .filter((row) => row.batch === batch)
+      .map(({ site_id, kind, position }) => ({ list: siteList(site_id, kind), position }));
+    await unlist(db, entries, '=', batch);
   }
-  for (const { list, batch, positions } of lists.values())
-    await forKeys(positions, (some) =>
-      db
-        .deleteFrom('shortlists')
-        .where('list', '=', list)
-        .where('position', 'in', some)
-        .where('batch', '=', batch),
-    );
   await forKeys(ids, (some) =>
     db
       .updateTable('timeline')

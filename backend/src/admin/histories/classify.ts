@@ -107,7 +107,8 @@ function classifyReferenced(sorting: Sorting, { row, key }: Identified, before?:
   const { siteId, work } = workFrom(sorting, row.values, before);
   if (before && contentOf(before.record) === contentOf(work)) return 'unchanged';
   work.id = before?.record.id ?? idOn(work.assetId, digest(key));
-  sorting.spool.add(siteId, { work, replacesOn: before?.record.assetId }, before ? undefined : key);
+  sorting.spool.add(siteId, work, before ? undefined : key);
+  if (before) sorting.spool.replace(siteId, before.record);
   return before ? 'updated' : 'added';
 }
 
@@ -141,7 +142,7 @@ async function classifySome(
       if (!placed) remark(sorting, 'Histories recorded in the app, which an import never changes');
       tally.unchanged += 1;
     } else if (placed) {
-      spool.add(placed.siteId, placed);
+      spool.add(placed.siteId, placed.work);
       tally.added += 1;
     } else {
       try {

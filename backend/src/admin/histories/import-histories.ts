@@ -33,17 +33,17 @@ function sitesOfAssets(catalogue: Catalogue): SiteOfAsset {
   return (assetId) => sites.get(assetId) as Site;
 }
 
-/** The spooled rows as the timeline stores them. Fills in `effects` as it goes. */
+/** The spooled rows as the timeline stores them. Fills in `gains` as it goes. */
 function* timelineRows(
   spool: Spool,
   batch: Batch,
   siteOf: SiteOfAsset,
-  effects: Effects,
+  gains: Effects['gains'],
 ): Generator<TimelineRow> {
   let asset: { id: string; site: Site; gain: SummaryBuilder } | undefined;
-  const finishAsset = (): unknown => asset && effects.gains.set(asset.id, asset.gain.build(asset.id));
+  const finishAsset = (): unknown => asset && gains.set(asset.id, asset.gain.build(asset.id));
 
-  for (const { work, replacesOn } of spool.byAsset()) {
+  for (const work of spool.byAsset()) {
     if (asset?.id !== work.assetId) {
       finishAsset();
       const site = siteOf(work.assetId);
@@ -51,8 +51,10 @@ function* timelineRows(
     }
     const history = importedHistory(work);
     asset.gain.addHistory(history);
-    if (replacesOn) effects.losers.add(replacesOn);
-    yield timelineRow(asset.site.id, 'workHistory', history, batch.number);
+    yield timelineRow(asset.site.id, 'workHistory', history, {
+      batch: batch.number,
+      stored: { imported: true, ...work },
+    });
   }
   finishAsset();
 }
@@ -122,16 +124,16 @@ export async function importHistories(
 
     const changed = result.tally.added + result.tally.updated;
     const siteOf = sitesOfAssets(catalogue);
-    const effects: Effects = { gains: new Map(), losers: new Set() };
+    const effects: Effects = { gains: new Map(), losers: spool.correctedAssets };
     const batch = await Batch.begin(store);
-    await batch.stage(timelineRows(spool, batch, siteOf, effects), spool, {
+    await batch.stage(timelineRows(spool, batch, siteOf, effects.gains), spool, {
       written: progressOf('Written', changed, options.say),
       listed: progressOf('Indexed', changed, options.say),
     });
     if (store.engine === 'postgres' && changed > rowsPerStep)
       await sql`analyze timeline, shortlists, history_references`.execute(store.db);
     if (changed > 0) await publish(store, batch, snapshot, siteOf, effects);
-    await batch.end(spool.replacedIds());
+    await batch.end(spool);
     return result;
   } finally {
     spool.close();

@@ -4,11 +4,7 @@ import Database from 'better-sqlite3';
 import type { HistoryReferenceRow, ShortlistRow } from '../../db/tables';
 import { positionOf, siteList } from '../../timeline/rows';
 
-export interface SpooledHistory {
-  work: PastWork;
-  /** If it corrects a stored history, the asset that that one is on. */
-  replacesOn?: string;
-}
+export type ListEntry = Pick<ShortlistRow, 'list' | 'position'>;
 
 type Stored = [
   assetId: string,
@@ -21,11 +17,13 @@ type Stored = [
   downtimeMinutes: number,
   cost: string,
   planned: number,
-  replacesOn: string | null,
 ];
 
+const entity = 'workHistory';
+const listOf = (siteId: string, planned: boolean): string => siteList(siteId, planned ? 'job' : 'direct');
+
 const historyColumns =
-  'asset_id, completed_at, id, reference, description, cause, action, downtime, cost, planned, replaces_on';
+  'asset_id, completed_at, id, reference, description, cause, action, downtime, cost, planned';
 
 /**
  * A scratch database that keeps a long file's rows out of memory. SQLite deletes it, even after a kill.
@@ -33,12 +31,15 @@ const historyColumns =
  * step would touch pages all over that table, and the time would grow far faster than the file.
  */
 export class Spool {
+  /** The assets that lose a history to a correction. */
+  readonly correctedAssets = new Set<string>();
   // Keys arrive in no order, so they have a cache of their own that holds most of them.
   private readonly db = new Database('').exec(`
     pragma page_size = 16384;
     pragma journal_mode = off;
     pragma cache_size = -8000;
     create table history (site_id, new_key, ${historyColumns});
+    create table replaced (id, list, position);
     attach '' as keys;
     pragma keys.journal_mode = off;
     pragma keys.cache_size = -48000;
@@ -52,6 +53,8 @@ export class Spool {
     `insert into history values (?, ?, ${historyColumns.replace(/\w+/g, '?')})`,
   );
 
+  private readonly insertReplaced = this.db.prepare('insert into replaced values (?, ?, ?)');
+
   /** Counts one more row with this key. */
   see(key: string, row: number): { firstRow: number; times: number } {
     const repeat = this.insertKey.run(key, row).changes === 0 ? this.countKey.get(key) : undefined;
@@ -59,7 +62,7 @@ export class Spool {
   }
 
   /** `newKey` is the key of a reference that the store does not know yet. */
-  add(siteId: string, { work, replacesOn }: SpooledHistory, newKey?: string): void {
+  add(siteId: string, work: PastWork, newKey?: string): void {
     this.insertHistory.run(
       siteId,
       newKey ?? null,
@@ -73,14 +76,19 @@ export class Spool {
       work.downtimeMinutes,
       work.cost,
       Number(work.planned),
-      replacesOn ?? null,
     );
   }
 
-  *byAsset(): Generator<SpooledHistory> {
+  /** Notes a stored history that one of these corrects. */
+  replace(siteId: string, { id, assetId, completedAt, planned }: PastWork): void {
+    this.correctedAssets.add(assetId);
+    this.insertReplaced.run(id, listOf(siteId, planned), positionOf(completedAt, id, entity));
+  }
+
+  *byAsset(): Generator<PastWork> {
     for (const row of this.read<Stored>(`select ${historyColumns} from history order by 1, 2`)) {
       const [assetId, completedAt, id, reference, description, cause, action, minutes, cost, planned] = row;
-      const work = {
+      yield {
         id,
         reference: reference ?? undefined,
         assetId,
@@ -92,16 +100,14 @@ export class Spool {
         cost,
         planned: planned === 1,
       };
-      yield { work, replacesOn: row[10] ?? undefined };
     }
   }
 
   *siteListRows(batch: number): Generator<ShortlistRow> {
-    const entity = 'workHistory';
     for (const [site_id, planned, at, id] of this.read<[string, number, string, string]>(
       'select site_id, planned, completed_at, id from history order by 1, 2, 3, 4',
     )) {
-      const list = siteList(site_id, planned ? 'job' : 'direct');
+      const list = listOf(site_id, planned === 1);
       yield { list, position: positionOf(at, id, entity), site_id, entity, id, batch };
     }
   }
@@ -114,8 +120,11 @@ export class Spool {
   }
 
   *replacedIds(): Generator<string> {
-    for (const [id] of this.read<[string]>('select id from history where replaces_on is not null order by 1'))
-      yield id;
+    for (const [id] of this.read<[string]>('select id from replaced order by 1')) yield id;
+  }
+
+  replacedListEntries(): Iterable<ListEntry> {
+    return this.db.prepare<[], ListEntry>('select list, position from replaced order by 1, 2').iterate();
   }
 
   close(): void {

@@ -2,6 +2,7 @@ import type { WorkHistory } from '@millwright/domain';
 
 import { forKeys } from '../../db/bulk';
 import type { Db, TimelineRow } from '../../db/tables';
+import { parseRecord } from '../../records/rows';
 import { isPublished } from '../../timeline/rows';
 import type { Placed } from '../import/catalogue';
 
@@ -10,7 +11,12 @@ const pageSize = 2000;
 export type StoredHistories = Map<string, Placed<'workHistory'>>;
 
 const byKey = (rows: (Pick<TimelineRow, 'site_id' | 'data'> & { key: string })[]): StoredHistories =>
-  new Map(rows.map(({ key, site_id, data }) => [key, { siteId: site_id, record: JSON.parse(data) }]));
+  new Map(
+    rows.map(({ key, site_id, data }) => [
+      key,
+      { siteId: site_id, record: parseRecord<'workHistory'>(data) },
+    ]),
+  );
 
 /** Imported or recorded in the app, at any site. */
 export async function historiesById(db: Db, ids: readonly string[]): Promise<StoredHistories> {
@@ -52,7 +58,7 @@ export async function* approvedHistories(
     .limit(pageSize);
   for (let after: string | undefined = ''; after !== undefined;) {
     const page: { position: string; data: string }[] = await approved.where('position', '>', after).execute();
-    for (const { data } of page) yield JSON.parse(data);
+    for (const { data } of page) yield parseRecord<'workHistory'>(data);
     after = page[pageSize - 1]?.position;
   }
 }

@@ -6,8 +6,8 @@ const itemsPerTurn = 100;
 /** PostgreSQL writes on several connections at once, while this process prepares the next step. */
 const stepsAtOnce = { sqlite: 1, postgres: 3 };
 
-/** A writer waiting for SQLite looks again within half the time that it has waited, and every 100 ms at most. */
-const gapAfter = (heldMs: number): number => Math.min(heldMs / 2, 100) + 10;
+/** A writer waiting for SQLite looks again every 25 ms at most, then after 50 ms twice, then every 100 ms. */
+const gapAfter = (heldMs: number): number => (heldMs < 125 ? 25 : heldMs < 225 ? 50 : 100) + 3;
 
 async function* pagesOf<Item>(items: Iterable<Item>, size: number): AsyncGenerator<Item[]> {
   const page: Item[] = [];

@@ -53,27 +53,25 @@ async function* dataRows({ sheet, rowNumber, headings }: Header, rowLimit: numbe
   }
 }
 
-/** Reads the whole file to see which decimal mark and date order it shows. */
-async function survey(
-  header: Header,
+/**
+ * The one decimal mark or date order that the file's cells show, if they agree. With `enoughAfter`, the
+ * first answer from that row on will do.
+ */
+async function soleShown<T>(
+  rows: AsyncIterable<SheetRow>,
   columns: PlacedColumn[],
-  rowLimit: number,
-): Promise<{ mark?: DecimalMark; order?: DateOrder }> {
-  const marks = new Set<DecimalMark | undefined>();
-  const orders = new Set<DateOrder | undefined>();
-  for await (const { cells } of dataRows(header, rowLimit)) {
-    for (const { place, column } of columns) {
+  shownBy: (text: string) => T | undefined,
+  enoughAfter = Infinity,
+): Promise<T | undefined> {
+  const shown = new Set<T>();
+  for await (const { number, cells } of rows) {
+    for (const { place } of columns) {
       const cell = cells[place];
-      if (typeof cell !== 'string') continue;
-      if (column.holds === 'numbers') marks.add(markShownBy(cell));
-      if (column.holds === 'dates') orders.add(orderShownBy(cell));
+      const one = typeof cell === 'string' ? shownBy(cell) : undefined;
+      if (one !== undefined) shown.add(one);
     }
+    if (shown.size > 1 || (shown.size === 1 && number >= enoughAfter)) break;
   }
-  return { mark: soleOne(marks), order: soleOne(orders) };
-}
-
-function soleOne<T>(shown: Set<T | undefined>): T | undefined {
-  shown.delete(undefined);
   return shown.size === 1 ? [...shown][0] : undefined;
 }
 
@@ -142,28 +140,38 @@ export async function readTable<C extends Columns>(
 
   const problems = new Problems((name) => headings[places.get(name) ?? -1]);
 
-  const stated: Notation = { decimalMark, readDate: dateReader(dateOrder, dateOrder !== undefined) };
-  async function notationShown(): Promise<Notation> {
-    const { mark, order } = await survey(header, columns, kind.rowLimit);
-    if (!order || dateOrder) return { ...stated, decimalMark: decimalMark ?? mark };
-    say?.(`Dates were read in ${order} order, the only one that fits them all.`);
-    return { decimalMark: decimalMark ?? mark, readDate: dateReader(order, false) };
+  const notation: Notation = { decimalMark, readDate: dateReader(dateOrder, dateOrder !== undefined) };
+  const unsettled = new Set<Column['holds']>();
+  if (!decimalMark) unsettled.add('numbers');
+  if (!dateOrder) unsettled.add('dates');
+
+  /** Takes another pass over the file, so it waits until a cell cannot be read without. */
+  async function settle(holds: Column['holds'], row: number): Promise<void> {
+    const all = dataRows(header, kind.rowLimit);
+    const holders = columns.filter(({ column }) => column.holds === holds);
+    if (holds === 'numbers') {
+      notation.decimalMark = await soleShown(all, holders, markShownBy);
+      return;
+    }
+    // A later date in the other order is refused when it is read, so there is no need to look for one.
+    const order = await soleShown(all, holders, orderShownBy, row);
+    if (order) say?.(`Dates are read in ${order} order, as some can only be.`);
+    notation.readDate = dateReader(order, false);
   }
 
   async function* rows(): AsyncGenerator<Row<C>> {
     const widthProblem = widthChecker(header);
-    let shown: Notation | undefined;
     for await (const { number, cells } of dataRows(header, kind.rowLimit)) {
       const misfit = widthProblem(cells);
       if (misfit) {
         problems.add(number, undefined, misfit);
         continue;
       }
-      let { values, failures } = readCells(cells, columns, shown ?? stated);
-      // A survey is a second pass over the file, so it waits for a number or date that may need it.
-      if (!shown && failures.some(({ column }) => column.holds)) {
-        shown = await notationShown();
-        ({ values, failures } = readCells(cells, columns, shown));
+      let { values, failures } = readCells(cells, columns, notation);
+      if (failures.length > 0) {
+        for (const { column } of failures)
+          if (unsettled.delete(column.holds)) await settle(column.holds, number);
+        ({ values, failures } = readCells(cells, columns, notation));
       }
       for (const { name, message } of failures) problems.add(number, name, message);
       if (!failures.some(({ column }) => column.need === 'always'))
