@@ -5,15 +5,11 @@ import {
   type WorkHistory,
   type WorkOrder,
 } from '@millwright/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/src/components/button';
-import { EmptyState } from '@/src/components/empty-state';
-import { Loading } from '@/src/components/loading';
-import { Screen } from '@/src/components/screen';
 import { useMe } from '@/src/data/use-me';
 import { useReady, useRecord, useSelect } from '@/src/data/use-records';
+import { AbsentJob } from '@/src/features/jobs/absent-job';
 
 export interface StepProps {
   job: WorkOrder;
@@ -26,7 +22,6 @@ export interface StepProps {
 
 /** Finds the route's job for a step of completing it. */
 export function JobGate({ step: Step }: { step: ComponentType<StepProps> }): ReactElement {
-  const { t } = useTranslation('completion');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useMe();
   const ready = useReady('workOrder', 'asset', 'task', 'timeEntry', 'timer', 'partLine', 'workHistory');
@@ -36,18 +31,5 @@ export function JobGate({ step: Step }: { step: ComponentType<StepProps> }): Rea
 
   if (ready && job && asset)
     return <Step {...{ job, asset, history }} signed={history ? signatureStands(history, user.id) : false} />;
-  return (
-    <Screen title={t('job')}>
-      {ready ? (
-        <EmptyState
-          icon="help"
-          title={t('missing.title')}
-          message={t('missing.message')}
-          action={<Button label={t('backToWork')} onPress={() => router.dismissTo('/work')} />}
-        />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
-  );
+  return <AbsentJob ready={ready} />;
 }

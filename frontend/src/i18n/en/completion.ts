@@ -1,10 +1,5 @@
 export const completion = {
   step: '{{number}} · step {{step}} of 2',
-  job: 'Job',
-  missing: {
-    title: 'This job is not on this device',
-    message: 'It may have been closed a while ago, or belong to another site.',
-  },
   backToWork: 'Back to my work',
   confirm: {
     title: 'Confirm the asset',
