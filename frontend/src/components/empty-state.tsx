@@ -46,8 +46,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingVertical: spacing.xxl,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
-  words: { gap: spacing.xs, maxWidth: 380 },
+  words: { width: '100%', gap: spacing.xs, maxWidth: 380 },
   centred: { textAlign: 'center' },
 });

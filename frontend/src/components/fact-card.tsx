@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: 2,
   },
-  text: { fontSize: 15, flexShrink: 1 },
+  text: { fontSize: 15, flexShrink: 1, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { colors, spacing } from '@/src/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -13,6 +14,7 @@ interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, error, hint, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label ? (

@@ -27,6 +27,7 @@ export function WarningBanner({ warnings }: { warnings: readonly string[] }): Re
     <>
       <Touchable
         onPress={() => setOpen(true)}
+        aria-label={t('warningLabel', { count: warnings.length, warnings: warnings.join(' ') })}
         accessibilityHint={t('readWarnings', { count: warnings.length })}
         style={styles.banner}
         testID="warning-banner"

@@ -36,13 +36,14 @@ export function EditHistoryScreen({ id }: { id: string }): ReactElement {
   }
 
   const { assetId, description, cause = '', actionTaken = '', rejectReason } = history;
+  const sentBack = history.status === 'rejected';
   // A supplement's own figure is only what goes beyond the work that it adds to.
   const downtimeMinutes = String(history.downtimeEntries?.at(-1)?.minutes ?? history.downtimeMinutes);
   return (
     <HistoryForm
-      title={t('editTitle')}
+      title={t(sentBack ? 'editTitle' : 'reviewTitle')}
       subtitle={history.number}
-      saveLabel={t(history.status === 'rejected' ? 'resubmit' : 'save')}
+      saveLabel={t(sentBack ? 'resubmit' : 'save')}
       editor={editor}
       prefill={{ assetId, description, cause, actionTaken, downtimeMinutes }}
       assetFixed={Boolean(history.supplements)}

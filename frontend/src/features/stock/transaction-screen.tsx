@@ -142,7 +142,7 @@ export function TransactionScreen({
       </FormSection>
       <FormSection step={2} title={t('form.where')}>
         <ChipGroup
-          showLabel
+          showLabel={stores.length > 0}
           label={t('form.store')}
           options={stores.map(({ id, name }) => ({ value: id, label: name }))}
           value={storeId}

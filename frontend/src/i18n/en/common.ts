@@ -24,6 +24,8 @@ export const common = {
   loadFailed: 'This could not be loaded',
   shownOfTotal: '{{shown, number}} shown · {{total, number}} total',
   warnings: 'Warnings',
+  warningLabel_one: 'Warning: {{warnings}}',
+  warningLabel_other: 'Warnings: {{warnings}}',
   moreWarnings_one: '+ {{count}} more warning',
   moreWarnings_other: '+ {{count}} more warnings',
   readWarnings_one: 'Read the whole warning',

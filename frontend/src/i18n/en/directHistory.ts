@@ -2,6 +2,7 @@ export const directHistory = {
   title: 'Direct history',
   subtitle: 'Record work that had no job',
   editTitle: 'Edit and re-submit',
+  reviewTitle: 'Review and sign',
   work: 'Asset and work',
   assetRequired: 'Choose the asset.',
   description: 'What was done',

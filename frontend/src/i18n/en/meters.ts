@@ -8,8 +8,8 @@ export const meters = {
   list: {
     search: 'Search meter or asset',
     scan: 'Scan a meter',
-    empty: 'No meters',
-    emptyHint: 'Your administrator adds them.',
+    empty: 'No meters yet',
+    emptyHint: 'Meters appear here once your administrator has imported them.',
   },
   last: 'Last reading',
   next: 'Next service',

@@ -42,7 +42,7 @@ export function StatusCard({ asset }: { asset: Asset }): ReactElement {
     <>
       <Card flush tone={down ? 'red' : undefined} testID="asset-status">
         <Inline style={styles.line}>
-          <View>
+          <View style={styles.pill}>
             <StatusPill {...assetPill(asset)} />
           </View>
           <Text variant="caption" style={styles.detail}>
@@ -64,5 +64,6 @@ export function StatusCard({ asset }: { asset: Asset }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { minHeight: sizes.target, alignContent: 'center', paddingLeft: spacing.md, rowGap: 0 },
+  pill: { paddingVertical: spacing.sm },
   detail: { flexGrow: 1, flexShrink: 1, flexBasis: 56 },
 });
