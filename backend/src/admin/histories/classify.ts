@@ -77,8 +77,9 @@ function workFrom(sorting: Sorting, given: Values<HistoryColumns>, before?: Stor
   return { siteId, work };
 }
 
-/** An id starts like its asset's, so that rows written asset by asset go into the index of ids in order too. */
-const idOn = (assetId: string, label: string): string => derivedId(assetId.slice(0, 8), label);
+/** Ids sort by asset and day, so that rows written in that order go into the index of ids in order too. */
+const idOf = ({ assetId, completedAt }: PastWork, label: string): string =>
+  derivedId(assetId.slice(0, 8) + completedAt.slice(0, 10).replaceAll('-', ''), label);
 
 interface Identified {
   row: Row<HistoryColumns>;
@@ -99,14 +100,14 @@ function identify(sorting: Sorting, row: Row<HistoryColumns>): Identified {
   }
   const placed = workFrom(sorting, values);
   const content = digest(contentOf(placed.work));
-  placed.work.id = idOn(placed.work.assetId, derivedId(content, sorting.spool.see(content, number).times));
+  placed.work.id = idOf(placed.work, derivedId(content, sorting.spool.see(content, number).times));
   return { row, key: placed.work.id, placed };
 }
 
 function classifyReferenced(sorting: Sorting, { row, key }: Identified, before?: Stored): Outcome {
   const { siteId, work } = workFrom(sorting, row.values, before);
   if (before && contentOf(before.record) === contentOf(work)) return 'unchanged';
-  work.id = before?.record.id ?? idOn(work.assetId, digest(key));
+  work.id = before?.record.id ?? idOf(work, digest(key));
   sorting.spool.add(siteId, work, before ? undefined : key);
   if (before) sorting.spool.replace(siteId, before.record);
   return before ? 'updated' : 'added';

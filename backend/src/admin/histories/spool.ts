@@ -86,7 +86,7 @@ export class Spool {
   }
 
   *byAsset(): Generator<PastWork> {
-    for (const row of this.read<Stored>(`select ${historyColumns} from history order by 1, 2`)) {
+    for (const row of this.read<Stored>(`select ${historyColumns} from history order by 1, 2, 3`)) {
       const [assetId, completedAt, id, reference, description, cause, action, minutes, cost, planned] = row;
       yield {
         id,
