@@ -39,5 +39,5 @@ export function Field({ label, error, hint, children }: FieldProps): ReactElemen
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
-  message: { flex: 1, fontSize: 14 },
+  message: { flex: 1, minWidth: 0, fontSize: 14 },
 });

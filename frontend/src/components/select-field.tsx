@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.md,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -85,7 +85,7 @@ function OpenSheet({
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   scrolled: { paddingBottom: spacing.lg },

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.raised,
   },
-  message: { flex: 1, marginVertical: spacing.sm },
+  message: { flex: 1, minWidth: 0, marginVertical: spacing.sm },
 });
