@@ -1,7 +1,8 @@
 // Run after `expo export -p web`: trims the first load, and adds the service worker that opens the app offline.
 // Usage: node finish-web-export.mjs FOLDER
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 const [folder] = process.argv.slice(2);
@@ -31,3 +32,9 @@ const { warnings } = await generateSW({
   clientsClaim: true,
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+// The server sends these as they are, where it would otherwise compress a script for each phone that asks.
+for (const name of await readdir(folder, { recursive: true })) {
+  const file = join(folder, name);
+  if (/\.(js|ttf|wasm)$/.test(name)) await writeFile(`${file}.gz`, gzipSync(await readFile(file)));
+}

@@ -49,6 +49,7 @@ async function warmUp(account: Account): Promise<void> {
   if (account.signal.aborted) return;
   void pushService.register().catch(crashReports.reportError);
   await Promise.all([account.engine.start(), loadSchemas()]);
+  // Only now: a browser finds this module in the shared script, which came with the schemas.
   (await import('./server-reads')).readsOf(account);
 }
 
