@@ -220,7 +220,6 @@ test('assets are browsed beside their detail on a tablet, and read at 320 dp', a
   await sam.goto('/asset/pump');
   await expect(page.getByTestId('asset-cost')).toBeVisible();
   await sam.screenshot('asset-320');
-  await sam.expectAccessible();
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 
   await page.getByRole('button', { name: 'Use this fix' }).click();

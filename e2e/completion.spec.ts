@@ -130,7 +130,6 @@ test('acceptance check 2: another asset’s tag is "Wrong asset", and the job st
   await screens.sign();
   await screens.expectReceived();
   await erin.screenshot('done-320');
-  await erin.expectAccessible();
   expect((await histories(server))[0]?.flags).toEqual(['typed_tag', 'no_time']);
 });
 

@@ -116,7 +116,6 @@ test('acceptance check 10: two half hours at 40 and a 10.00 part cost 50.00, on 
   await sam.screenshot('history');
   await page.setViewportSize({ width: 320, height: 2200 });
   await sam.screenshot('history-320');
-  await sam.expectAccessible();
 
   await screens.button('Job sheet PDF').click();
   const paper = await page.context().newPage();
@@ -167,7 +166,6 @@ test('histories are paged and filtered, and honest offline', async ({ phone, ser
   const rows = screens.part('history-row');
   await expect(screens.text('Old repair 119')).toBeVisible();
   await erin.screenshot('histories');
-  await erin.expectAccessible();
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);

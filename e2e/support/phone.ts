@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { type CDPSession, expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 import { filmBarcode } from './camera';
 
@@ -122,14 +122,18 @@ export class Phone {
   }
 
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      // There are no frames, so one pass in the page itself is enough.
-      .setLegacyMode()
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-    ).toEqual([]);
+    // Loading axe takes longer than running it, so it is loaded once for each start of the app.
+    if (!(await this.page.evaluate(() => 'axe' in window))) await this.page.evaluate(axe.source);
+    const violations = await this.page.evaluate(async () => {
+      const results = await (window as unknown as { axe: typeof axe }).axe.run({
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+        resultTypes: ['violations'],
+      });
+      return results.violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      );
+    });
+    expect(violations).toEqual([]);
 
     const controls =
       'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]';
