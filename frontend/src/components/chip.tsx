@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   // A heavier edge, so that colour is not the only sign of the choice.
   selected: { borderWidth: 2, paddingHorizontal: 13 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

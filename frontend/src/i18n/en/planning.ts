@@ -20,7 +20,7 @@ export const planning = {
     assigneesHint: 'Choose nobody to leave the job unassigned.',
     due: 'Due date',
     dueHint: 'Left empty, the job is due in a week.',
-    dueInvalid: 'Choose a due date, such as 15 January 2027',
+    dueInvalid: 'Choose a due date, such as 15 January 2027.',
   },
   create: {
     title: 'New job',
@@ -33,7 +33,7 @@ export const planning = {
     sopSteps_one: '{{code}} · {{count}} step',
     sopSteps_other: '{{code}} · {{count}} steps',
     description: 'Description',
-    descriptionRequired: 'Say what needs doing',
+    descriptionRequired: 'Say what needs doing.',
     submit: 'Sign and create',
     saved: 'Job created',
   },
