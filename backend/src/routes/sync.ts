@@ -9,6 +9,7 @@ import {
   pushResponse,
 } from '@millwright/domain/schemas';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { Store } from '../db/store';
@@ -17,6 +18,9 @@ import { EventHub } from '../sync/event-hub';
 import { EventStream } from '../sync/event-stream';
 import { pull } from '../sync/pull';
 import { PushQueue } from '../sync/push-queue';
+
+/** When a whole site pulls at once, pushes and nudges must still find a free connection, or it never catches up. */
+const pullsAtOnce = 4;
 
 const pushOf = <Change extends z.ZodType>(change: Change) =>
   pushRequest.extend({
@@ -34,6 +38,7 @@ const anyChange = z.union(
 
 export function syncRoutes(api: Api, store: Store): void {
   const pushes = new PushQueue(store, api.log);
+  const inTurn = pLimit(pullsAtOnce);
   const events = new EventHub(store, api.log);
   api.addHook('preClose', () => events.close());
 
@@ -67,7 +72,7 @@ export function syncRoutes(api: Api, store: Store): void {
       },
     },
     async (request, reply) => {
-      const json = await pull(store, request.session, request.query.cursor);
+      const json = await inTurn(pull, store, request.session, request.query.cursor);
       // Fastify sends a string with this content type as it is.
       return reply.type('application/json').send(json as unknown as PullResponse);
     },

@@ -2,8 +2,9 @@ import type { ServerResponse } from 'node:http';
 
 import type { Session } from '../accounts/sessions';
 
-/** A device this far behind is cut off. It pulls when it reconnects. */
-const unsentBytesAllowed = 256 * 1024;
+export const mostNudgeCharacters = 1_000_000;
+/** A device this far behind is cut off, and pulls when it reconnects. Streams share the bytes that wait. */
+const unsentBytesAllowed = 2 * mostNudgeCharacters;
 
 export const eventFrame = (event: 'nudge' | 'heartbeat', json: string): Buffer =>
   Buffer.from(`event: ${event}\ndata: ${json}\n\n`);

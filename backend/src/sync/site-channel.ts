@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import { readSessions, type Viewer } from '../accounts/sessions';
 import { readPosition, type SitePosition } from '../db/organisation';
@@ -6,15 +6,18 @@ import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
 import type { ErrorLog } from './apply-changes';
 import { formatCursor } from './cursor';
-import { eventFrame, type EventStream } from './event-stream';
+import { eventFrame, type EventStream, mostNudgeCharacters } from './event-stream';
 import { pageJson, type PageRow } from './page';
 import { readApplied, readChanged } from './pull';
 
-const carriedVersions = 400;
-const carriedCharacters = 100_000;
+/** A pull is compressed and a nudge is not, but one nudge serves everyone. So a bigger audience is sent more. */
+const carriedCharacters = (streams: number): number =>
+  Math.min(Math.max(100_000, 2000 * streams), mostNudgeCharacters);
+const charactersPerVersion = 250;
 /** The rest after a broadcast grows with its audience, so that nudging takes a bounded share of the time. */
 const restMsPerStream = 0.4;
 const longestRestMs = 500;
+const streamsPerTurn = 25;
 
 interface Delta {
   since: number;
@@ -104,7 +107,9 @@ export class SiteChannel {
     const moved = position.version !== sent?.version || position.epoch !== sent.epoch;
     const due = streams.filter((stream) => this.streams.has(stream) && (moved || !stream.greeted));
     const frames = new Map<string, Buffer>();
-    for (const stream of due) {
+    for (const [index, stream] of due.entries()) {
+      // Requests are served in between, rather than wait for hundreds of writes.
+      if (index % streamsPerTurn === streamsPerTurn - 1) await setImmediate();
       const carried = stream.greeted ? delta : undefined;
       const audience = carried ? audienceOf(stream.session) : '';
       const frame = frames.get(audience) ?? nudgeFrame(position, stream.session, carried);
@@ -118,9 +123,11 @@ export class SiteChannel {
   private async readDelta(db: Db, { epoch, version }: SitePosition): Promise<Delta | undefined> {
     if (this.sent?.epoch !== epoch) return undefined;
     const since = this.sent.version;
-    if (version <= since || version - since > carriedVersions) return undefined;
-    const { rows, more } = await readChanged(db, this.siteId, { after: since, since }, carriedVersions);
-    if (more || rows.reduce((total, { data }) => total + (data?.length ?? 0), 0) > carriedCharacters)
+    const characters = carriedCharacters(this.streams.size);
+    const versions = characters / charactersPerVersion;
+    if (version <= since || version - since > versions) return undefined;
+    const { rows, more } = await readChanged(db, this.siteId, { after: since, since }, versions);
+    if (more || rows.reduce((total, { data }) => total + (data?.length ?? 0), 0) > characters)
       return undefined;
     return { since, rows, applied: await readApplied(db, this.siteId, since) };
   }

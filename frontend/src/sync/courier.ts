@@ -10,6 +10,8 @@ import { Sender, ServerRestored } from './sender';
 /** With no signal, a run of ticks is not a run of attempts. */
 const offlineAttemptGapMs = 5000;
 const mostAutomaticRetries = 5;
+/** Longer than a busy server rests between nudges. */
+export const nudgeWaitMs = 2000;
 
 /** Decides when to talk to the server. One round runs at a time: send all that can go, then pull. */
 export class Courier {
@@ -24,6 +26,7 @@ export class Courier {
   private requests = new AbortController();
   private running?: Promise<void>;
   private wanted?: 'send' | 'pull';
+  private cancelNudgeWait?: () => void;
   private failedAt = 0;
   private stopped = false;
 
@@ -86,6 +89,7 @@ export class Courier {
     this.stopped = true;
     this.requests.abort();
     this.backoff.cancel();
+    this.cancelNudgeWait?.();
     this.live.disconnect();
   }
 
@@ -110,11 +114,9 @@ export class Courier {
 
   private async round(mustPull: boolean): Promise<void> {
     const { signal } = this.requests;
-    const { queue } = this.replica;
     try {
       const uploadFailure = await this.sender.sendAll(signal);
-      // A nudge has usually brought the effects already. A refusal means that this copy is behind.
-      if (mustPull || queue.size > 0) {
+      if (mustPull || !this.leaveToNudge()) {
         await this.receiver.pull(uploadFailure === undefined, signal);
         await this.receiver.save();
       }
@@ -130,6 +132,22 @@ export class Courier {
     if (again.length === 0) return;
     await this.replica.revise(again.map((change) => ({ ...change, delivery: 'unsent' })));
     this.wanted ??= 'send';
+  }
+
+  /**
+   * What was applied comes back in a nudge, which spares a busy server a pull for every push. False if
+   * none can be expected, or if anything else is queued: a refusal means that this copy is behind.
+   */
+  private leaveToNudge(): boolean {
+    const { queue } = this.replica;
+    const sent = queue.list();
+    if (sent.length === 0) return true;
+    if (!this.live.isDelivering || sent.some(({ appliedBy }) => appliedBy === undefined)) return false;
+    this.cancelNudgeWait?.();
+    this.cancelNudgeWait = this.ports.clock.after(nudgeWaitMs, () => {
+      if (sent.some(({ id }) => queue.get(id))) void this.sync();
+    });
+    return true;
   }
 
   /** After a restore, a change can arrive before the colleague's work that it rests on. */

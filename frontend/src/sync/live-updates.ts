@@ -11,6 +11,7 @@ const soundStreamMs = 10_000;
  */
 export class LiveUpdates {
   private stream?: AbortController;
+  private heard?: AbortController;
   private readonly backoff: Backoff;
 
   constructor(
@@ -21,19 +22,28 @@ export class LiveUpdates {
     this.backoff = new Backoff(ports.clock);
   }
 
+  /** The open stream has brought a nudge, so no proxy is holding them back. */
+  get isDelivering(): boolean {
+    return this.stream !== undefined && this.heard === this.stream;
+  }
+
   connect(): void {
     if (this.stream || this.backoff.isWaiting) return;
     const { api, clock } = this.ports;
     const stream = (this.stream = new AbortController());
     let openedAt = Infinity;
     const onOpen = (): void => void (openedAt = clock.now());
+    const onNudge = (nudge: Nudge): void => {
+      this.heard = stream;
+      this.onNudge(nudge);
+    };
     const onEnd = (): void => {
       if (this.stream !== stream) return;
       this.stream = undefined;
       if (clock.now() - openedAt > soundStreamMs) this.backoff.reset();
       this.backoff.schedule(this.askForSync);
     };
-    api.listen({ onOpen, onNudge: this.onNudge }, stream.signal).then(onEnd, onEnd);
+    api.listen({ onOpen, onNudge }, stream.signal).then(onEnd, onEnd);
   }
 
   disconnect(): void {

@@ -1,5 +1,6 @@
 import { dayMs, type Intent } from '@millwright/domain';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { nudgeWaitMs } from '@/src/sync/courier';
 import {
   change,
   complete,
@@ -185,6 +186,27 @@ describe('live updates', () => {
     expect(erin.newJobs).toHaveLength(1);
     expect(erin.engine.records.list('task', 'parent', 'job1')).toBe(tasks);
     expect(erin.timers.size).toBe(0);
+  });
+
+  test('spare a pull after a push, unless the nudge never comes', async () => {
+    const asked: string[] = [];
+    let nudges!: ReadableStreamDefaultController<Uint8Array>;
+    await erin.useLink(async ({ url, init }, forward) => {
+      asked.push(init.method ?? 'GET');
+      if (!url.endsWith('/events')) return forward(url, init);
+      const body = new ReadableStream({ start: (controller) => void (nudges = controller) });
+      return new Response(body, { headers: { 'content-type': 'text/event-stream' } });
+    });
+    const { epoch } = await server.push('sam');
+    nudges.enqueue(Buffer.from(`event: nudge\ndata: ${JSON.stringify({ epoch, version: 0 })}\n\n`));
+    await erin.engine.syncNow();
+
+    asked.length = 0;
+    await erin.does(tick('job1~0'));
+    await eventually(() => expect([...erin.timers.values()]).toContain(nudgeWaitMs));
+    expect([asked, erin.deliveries]).toEqual([['POST'], ['unsent']]);
+    erin.fireTimers();
+    await eventually(() => expect(erin.deliveries).toEqual([]));
   });
 
   test('empty the copy on a change of role', async () => {
