@@ -36,6 +36,14 @@ describe('timers', () => {
     expect(site.do('eddie', stop('a', '09:00', '09:50')).history.minutes).toBe(45);
   });
 
+  test("a completion that was made before a colleague's timer began leaves it running", () => {
+    const site = new TestSite()
+      .do('eddie', start('a', '10:00'))
+      .do('erin', ...tickMandatory(), completeAt('09:30'));
+    expect(site.all('timer')).toMatchObject([{ entryId: 'a' }]);
+    expect(site.all('timeEntry')).toEqual([]);
+  });
+
   test('after approval only the rest of that timer goes on a supplement', () => {
     const site = new TestSite()
       .do('eddie', start('a', '09:00'))

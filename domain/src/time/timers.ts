@@ -5,6 +5,7 @@ import { derivedId } from '../records/lookups';
 import { type Instant, minuteMs, msBetween, shift } from '../values/instant';
 import { measured, writeTime } from './entries';
 import type { TimeEntry, Timer } from './records';
+import { fairStart } from './spans';
 
 /** A clock that was put back can end a timer before its start, and that must not lose the entry. */
 const saneEnd = (startAt: Instant, endAt: Instant): Instant =>
@@ -23,6 +24,8 @@ function logTimer(
 
 export function stopTimersOn(context: Context, workId: string): void {
   for (const timer of context.records.list('timer', 'parent', workId)) {
+    // A change made offline may arrive after a colleague has begun, and theirs is later work.
+    if (timer.id !== context.user.id && fairStart(timer) > context.at) continue;
     context.records.remove('timer', timer.id);
     logTimer(context, timer, shift(context.at, timer.clockLeadMs), context.user.id);
   }
