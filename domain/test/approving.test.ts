@@ -75,6 +75,13 @@ describe('deciding', () => {
     expect(site.seals.onHand).toBe('2');
   });
 
+  test('planned work is a repair only while it names a cause', () => {
+    const site = new TestSite().do('erin', ...tickMandatory(), complete({ cause: 'Worn seal' }));
+    expect(site.history.planned).toBe(false);
+    site.do('sam', reject(site.history)).do('erin', complete({ cause: '' }));
+    expect(site.history).toMatchObject({ cause: undefined, planned: true });
+  });
+
   test('a signature made before the rejection does not re-submit the job', () => {
     const site = completed();
     site.do('sam', reject(site.history)).do('eddie', complete({ rejectionsSeen: 0 }));
@@ -166,6 +173,13 @@ describe('work that arrives late', () => {
     site.do('sam', approve(supplement!));
     expect(pumpFigures(site)).toMatchObject({ cost: '105.00', downtimeMinutes: 90 });
     expect(site.job.status).toBe('approved');
+  });
+
+  test('is not cut short by downtime on a supplement that was rejected', () => {
+    const site = approved().do('eddie', complete({ downtimeMinutes: 900 }));
+    site.do('sam', reject(site.supplements[0]!)).do('erin', complete({ downtimeMinutes: 100 }));
+    const pending = site.supplements.filter(({ status }) => status === 'pending_approval');
+    expect(pending).toMatchObject([{ downtimeMinutes: 100 - site.history.downtimeMinutes }]);
   });
 
   test('its author may not approve it, even unsigned', () => {

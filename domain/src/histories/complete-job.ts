@@ -9,9 +9,9 @@ import { hasTag } from '../tags/tags';
 import { stopTimersOn } from '../time/timers';
 import { findHistory } from './detail';
 import { blankHistory } from './imported';
-import type { Confirmation } from './records';
+import type { Confirmation, WorkHistory } from './records';
 import { signHistory } from './sign';
-import { findWork, fromJob, isClosed, isPlanned, supplementTo } from './work';
+import { findWork, fromJob, isClosed, supplementTo } from './work';
 
 type Completion = Extract<Payload<'workHistory.create'>, { type: 'workOrder' }>;
 
@@ -41,6 +41,14 @@ function overrideLeft(
   return didWithout && override?.requestedBy && override.requestedBy !== userId ? override : undefined;
 }
 
+const takenAtEachSigning = (
+  job: WorkOrder,
+): Pick<WorkHistory, 'planned' | 'downtimeMinutes' | 'downtimeEntries'> => ({
+  planned: job.origin !== 'request',
+  downtimeMinutes: job.downtimeMinutes ?? 0,
+  downtimeEntries: job.downtimeEntries,
+});
+
 export function completeJob(context: Context, completion: Completion): void {
   const { records, user, at } = context;
   const { id, workOrderId, cause, actionTaken } = completion;
@@ -64,10 +72,14 @@ export function completeJob(context: Context, completion: Completion): void {
 
   const work = findWork(context, workId);
   const history =
-    work.history ??
-    blankHistory({ id, ...fromJob(job), planned: isPlanned(job), completedBy: user.id, completedAt: at });
+    work.history ?? blankHistory({ id, ...fromJob(job), completedBy: user.id, completedAt: at });
   const sawRejection = late || (completion.rejectionsSeen ?? Infinity) >= (job.rejections ?? 0);
-  signHistory(context, { ...history, ...(work.job && downtimeOf(work.job)) }, signature, sawRejection);
+  signHistory(
+    context,
+    { ...history, ...(work.job && takenAtEachSigning(work.job)) },
+    signature,
+    sawRejection,
+  );
   if (!known && history.id !== id)
     records.put('historyAlias', { id, historyId: history.id, parentId: work.id });
 
@@ -82,11 +94,3 @@ export function completeJob(context: Context, completion: Completion): void {
     setAssetStatus(context, { id: job.assetId, status: 'active' });
   }
 }
-
-const downtimeOf = ({
-  downtimeMinutes = 0,
-  downtimeEntries,
-}: WorkOrder): Pick<WorkOrder, 'downtimeEntries'> & { downtimeMinutes: number } => ({
-  downtimeMinutes,
-  downtimeEntries,
-});

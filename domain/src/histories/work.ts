@@ -37,8 +37,6 @@ export function findWork(context: Context, id: string): Work {
 export const isClosed = ({ job, history }: Work): boolean =>
   job?.status === 'cancelled' || history?.status === 'approved';
 
-export const isPlanned = (job: WorkOrder): boolean => job.origin !== 'request';
-
 /** What a job's history takes over from the job. */
 export const fromJob = (
   job: WorkOrder,

@@ -3,12 +3,12 @@ import { findWork, type Work } from '../histories/work';
 import { compareText } from '../values/instant';
 import type { DowntimeEntries } from './records';
 
-/** Downtime on the other histories of the same work. A supplement adds only what goes beyond it. */
+/** Downtime that other histories of the same work count. A supplement adds only what goes beyond it. */
 export function downtimeCountedBeside(context: Context, work: Work): number {
   const root = findWork(context, work.rootId).history;
   const supplements = context.records
     .list('workHistory', 'group', work.rootId)
-    .filter(({ id }) => id !== work.id);
+    .filter(({ id, status }) => id !== work.id && status !== 'rejected');
   return supplements.reduce(
     (total, { downtimeMinutes }) => total + downtimeMinutes,
     root?.status === 'approved' ? root.downtimeMinutes : 0,
