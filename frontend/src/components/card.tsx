@@ -8,18 +8,16 @@ interface CardProps {
   children: ReactNode;
   tone?: Tone;
   onPress?: () => void;
-  /** What a screen reader says in place of a pressable card's content. */
-  label?: string;
   /** No padding or gap, for rows that run from edge to edge. */
   flush?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Card({ children, tone, onPress, label, flush, style, testID }: CardProps): ReactElement {
+export function Card({ children, tone, onPress, flush, style, testID }: CardProps): ReactElement {
   const look = [styles.card, flush ? styles.flush : styles.padded, tone && toneSurface[tone], style];
   return onPress ? (
-    <Touchable onPress={() => onPress()} aria-label={label} style={[styles.target, look]} testID={testID}>
+    <Touchable onPress={() => onPress()} style={[styles.target, look]} testID={testID}>
       {children}
     </Touchable>
   ) : (

@@ -10,7 +10,6 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'onClose' | 'title
   cancelLabel?: string;
   onConfirm: () => void;
   danger?: boolean;
-  busy?: boolean;
 }
 
 export function ConfirmSheet({
@@ -19,7 +18,6 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   danger,
-  busy,
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
@@ -29,12 +27,7 @@ export function ConfirmSheet({
       {...sheet}
       footer={
         <>
-          <Button
-            variant={danger ? 'danger' : 'primary'}
-            label={confirmLabel}
-            onPress={onConfirm}
-            busy={busy}
-          />
+          <Button variant={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
           <Button variant="text" label={cancelLabel ?? t('cancel')} onPress={sheet.onClose} />
         </>
       }

@@ -4,18 +4,17 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
-  title?: string;
   message: string;
   onRetry?: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="alert"
       tone="red"
-      title={title ?? t('loadFailed')}
+      title={t('loadFailed')}
       message={message}
       action={onRetry && <Button variant="outline" icon="refresh" label={t('retry')} onPress={onRetry} />}
     />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { errorText, type FormBinding } from './form-binding';
+import type { FormBinding } from './form-binding';
 import { TextField, type TextFieldProps } from './text-field';
 
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
-  formatError,
   error,
   onChangeText,
   ...rest
@@ -25,7 +24,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
         onChangeText?.(text);
       }}
       onBlur={onBlur}
-      error={errorText(fieldState.error, formatError) ?? error}
+      error={fieldState.error?.message ?? error}
     />
   );
 }

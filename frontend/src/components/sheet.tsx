@@ -19,7 +19,6 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Turned off, the sheet is tall and its content does its own scrolling. */
   scroll?: boolean;
-  tall?: boolean;
 }
 
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -27,14 +26,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 /** The Modal traps focus, hides the screen from screen readers, and turns Escape and Android's back into `onClose`. */
-function OpenSheet({
-  onClose,
-  title,
-  children,
-  footer,
-  scroll = true,
-  tall = !scroll,
-}: SheetProps): ReactElement | null {
+function OpenSheet({ onClose, title, children, footer, scroll = true }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const barCeiling = useIsCompact() ? fontCeilings.compactBar : fontCeilings.bar;
@@ -52,7 +44,7 @@ function OpenSheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + spacing.xxl }]}>
-        <SheetPanel tall={tall} onClose={onClose}>
+        <SheetPanel tall={!scroll} onClose={onClose}>
           <TextCeiling value={barCeiling}>
             <View style={styles.header}>
               <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>

@@ -18,22 +18,14 @@ const keypads = {
 
 export interface TextFieldProps extends Omit<InputBoxProps, 'invalid'> {
   label: string;
-  hideLabel?: boolean;
   error?: string;
   hint?: string;
   kind?: keyof typeof keypads;
 }
 
-export function TextField({
-  label,
-  hideLabel,
-  error,
-  hint,
-  kind = 'text',
-  ...input
-}: TextFieldProps): ReactElement {
+export function TextField({ label, error, hint, kind = 'text', ...input }: TextFieldProps): ReactElement {
   return (
-    <Field label={hideLabel ? undefined : label} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint}>
       <InputBox aria-label={label} invalid={Boolean(error)} {...keypads[kind]} {...input} />
     </Field>
   );

@@ -1,6 +1,6 @@
 import { loadCredential, saveCredential } from './signing-credential';
 
-export const MAX_WRONG_TRIES = 5;
+const MAX_WRONG_TRIES = 5;
 /** OWASP's work factor for PBKDF2 with SHA-256, the one slow hash that browsers have built in. */
 const ITERATIONS = 600_000;
 const SALT_BYTES = 16;

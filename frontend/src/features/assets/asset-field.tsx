@@ -12,7 +12,6 @@ interface AssetFieldProps {
   onChange: (assetId: string) => void;
   onClear?: () => void;
   accepts?: (asset: Asset) => boolean;
-  label?: string;
   error?: string;
 }
 
@@ -21,7 +20,6 @@ export function AssetField({
   onChange,
   onClear,
   accepts = inService,
-  label,
   error,
 }: AssetFieldProps): ReactElement {
   const { t } = useTranslation('assets');
@@ -32,7 +30,7 @@ export function AssetField({
   return (
     <>
       <SelectField
-        label={label ?? t('asset')}
+        label={t('asset')}
         value={asset && assetLabel(asset)}
         placeholder={t('picker.placeholder')}
         hint={asset?.location}

@@ -1,6 +1,5 @@
 import type { Signature } from '@millwright/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SigningFailure } from '@/src/device/authenticator-types';
 import { requestSignature } from './request-signature';
 import { useSignatory } from './use-signatory';
@@ -9,12 +8,9 @@ export interface Signer {
   /** Prompts once. Anything short of a verified user gives `undefined`, and nothing may be saved. */
   sign(reason: string): Promise<Signature | undefined>;
   failure?: SigningFailure;
-  /** `failure` in words. */
-  problem?: string;
 }
 
 export function useSigner(): Signer {
-  const { t } = useTranslation('signing');
   const signatory = useSignatory();
   const [failure, setFailure] = useState<SigningFailure>();
 
@@ -25,5 +21,5 @@ export function useSigner(): Signer {
     return result.signature;
   }
 
-  return { sign, failure, problem: failure && t(`failure.${failure}`) };
+  return { sign, failure };
 }

@@ -16,7 +16,6 @@ interface PartPickerSheetProps {
   open: boolean;
   onClose: () => void;
   onPick: (part: Part) => void;
-  title?: string;
   footer?: ReactNode;
   /** Shows stock as an unsaved draft would leave it. */
   view?: (records: RecordReader) => RecordReader;
@@ -29,7 +28,7 @@ export function PartPickerSheet(props: PartPickerSheetProps): ReactElement | nul
   return props.open ? <OpenPicker {...props} /> : null;
 }
 
-function OpenPicker({ onClose, onPick, title, footer, view }: PartPickerSheetProps): ReactElement {
+function OpenPicker({ onClose, onPick, footer, view }: PartPickerSheetProps): ReactElement {
   const { t } = useTranslation(['work', 'common']);
   const format = useFormat();
   const { records } = useEngine();
@@ -61,7 +60,7 @@ function OpenPicker({ onClose, onPick, title, footer, view }: PartPickerSheetPro
     <PickerSheet
       open
       onClose={onClose}
-      title={title ?? t('parts.pick')}
+      title={t('parts.pick')}
       footer={footer}
       items={sorted}
       keyOf={idOf}

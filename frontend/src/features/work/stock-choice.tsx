@@ -15,18 +15,17 @@ interface StoreChoiceProps {
   levels: readonly StockLevel[];
   value: string | undefined;
   onChange: (storeId: string) => void;
-  uom?: string;
   error?: string;
 }
 
-export function StoreChoice({ levels, uom, ...choice }: StoreChoiceProps): ReactElement {
+export function StoreChoice({ levels, ...choice }: StoreChoiceProps): ReactElement {
   const { t } = useTranslation('work');
   const format = useFormat();
   const stores = useAll('store');
   const options = stores.flatMap(({ id, name }) => {
     const level = levels.find(({ storeId }) => storeId === id);
     if (!level) return [];
-    const available = format.quantity(availableOf(level), uom);
+    const available = format.quantity(availableOf(level));
     return { value: id, label: t('parts.storeOption', { store: name, available }) };
   });
   return <ChipGroup showLabel label={t('parts.store')} options={options} {...choice} />;
