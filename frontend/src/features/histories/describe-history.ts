@@ -1,7 +1,8 @@
 import { isRepair, type Confirmation, type HistoryDetail, type WorkHistory } from '@millwright/domain';
 import type { IconName } from '@/src/components/icon';
+import { dotted } from '@/src/features/assets/dotted';
 import type { Tone } from '@/src/theme/tokens';
-import { dotted, type Wording } from './use-wording';
+import type { Wording } from './use-wording';
 
 export interface HistoryEvent {
   icon: IconName;
@@ -122,11 +123,11 @@ export function trailEvents({ t, format, records, nameOf }: Wording, history: Hi
     events.push({
       ...stepLooks[event],
       title: t(`step.${event}`, { name: nameOf(userId) }),
-      detail: dotted(
+      detail: dotted([
         reason,
         event !== 'opened' && format.money(cost),
         decides && method && t(`signedWith.${method}`),
-      ),
+      ]),
       at,
     });
   }

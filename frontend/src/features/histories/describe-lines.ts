@@ -1,5 +1,6 @@
 import { costOf, isLong, type PartLine, type Task, type TimeEntry } from '@millwright/domain';
-import { dotted, type Wording } from './use-wording';
+import { dotted } from '@/src/features/assets/dotted';
+import type { Wording } from './use-wording';
 
 interface TimeWords {
   name: string;
@@ -19,11 +20,11 @@ export function describeTime({ t, format, nameOf }: Wording, entry: TimeEntry): 
     duration: format.minutes(entry.minutes),
     rate: format.money(entry.labourRate),
     amount: format.money(costOf([entry], []).cost),
-    remark: dotted(
+    remark: dotted([
       entry.overlaps && t('record.overlaps'),
       isLong(entry) && t('record.long'),
       stoppedBy && stoppedBy !== userId && t('record.stoppedBy', { name: nameOf(stoppedBy) }),
-    ),
+    ]),
   };
 }
 

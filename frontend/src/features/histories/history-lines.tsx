@@ -8,10 +8,11 @@ import { Icon } from '@/src/components/icon';
 import { Row } from '@/src/components/row';
 import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
+import { dotted } from '@/src/features/assets/dotted';
 import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { colors, spacing } from '@/src/theme/tokens';
 import { describePart, describeTime, taskNotes } from './describe-lines';
-import { dotted, useWording } from './use-wording';
+import { useWording } from './use-wording';
 
 const tasksAtFirst = 12;
 
@@ -54,7 +55,7 @@ export function HistoryLines({ history }: { history: HistoryDetail }): ReactElem
         lines={history.partLines}
         render={(line) => {
           const { name, code, movement, quantity, price, amount } = describePart(wording, line);
-          const subtitle = dotted(code, movement, t('record.quantityAt', { quantity, price }));
+          const subtitle = dotted([code, movement, t('record.quantityAt', { quantity, price })]);
           return <Row bare title={name} subtitle={subtitle} figure={amount} />;
         }}
       />
@@ -69,7 +70,7 @@ export function HistoryLines({ history }: { history: HistoryDetail }): ReactElem
         render={({ userId, at, text }) => (
           <View style={styles.note}>
             <Text>{text}</Text>
-            <Text variant="caption">{dotted(nameOf(userId), format.dateTime(at))}</Text>
+            <Text variant="caption">{dotted([nameOf(userId), format.dateTime(at)])}</Text>
           </View>
         )}
       />
@@ -114,11 +115,11 @@ function TaskLine({ task }: { task: Task }): ReactElement {
       <View style={styles.words}>
         <Text>{task.text}</Text>
         <Text variant="caption">
-          {dotted(
+          {dotted([
             t(done ? 'record.done' : 'record.notDone'),
             task.mandatory && t('record.mandatory'),
             [nameOf(doneBy), doneAt && format.time(doneAt)].filter(Boolean).join(', '),
-          )}
+          ])}
         </Text>
         {taskNotes(wording, task).map((note) => (
           <Text key={note} variant="caption" style={styles.quoted}>

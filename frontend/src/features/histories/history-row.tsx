@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { Row } from '@/src/components/row';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useRecord } from '@/src/data/use-records';
+import { dotted } from '@/src/features/assets/dotted';
 import { historyName } from './describe-history';
 import { useHistoryLook } from './use-history-look';
-import { dotted, useWording } from './use-wording';
+import { useWording } from './use-wording';
 
 interface HistoryRowProps {
   history: WorkHistory;
@@ -30,7 +31,7 @@ export function HistoryRow({ history, onPress, selected, remark }: HistoryRowPro
     <Row
       {...look}
       title={history.description}
-      subtitle={dotted(name, asset && assetLabel(asset))}
+      subtitle={dotted([name, asset && assetLabel(asset)])}
       note={warning ?? nameOf(history.completedBy)}
       noteTone={delivery === 'refused' ? 'red' : warning ? 'amber' : undefined}
       figure={format.money(history.cost)}

@@ -22,6 +22,7 @@ import { useHistoryDetail } from '@/src/data/use-history-detail';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
+import { dotted } from '@/src/features/assets/dotted';
 import { ReservedParts } from '@/src/features/direct-history/reserved-parts';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { DeliveryPill } from '@/src/features/sync/delivery-pill';
@@ -34,7 +35,7 @@ import { HistoryNotices } from './history-notices';
 import { HistoryTiles } from './history-tiles';
 import { useHistoryLook } from './use-history-look';
 import { useJobSheet } from './use-job-sheet';
-import { dotted, useWording } from './use-wording';
+import { useWording } from './use-wording';
 
 export function HistoryScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('histories');
@@ -59,7 +60,7 @@ function HistoryRecord({ history }: { history: HistoryDetail }): ReactElement {
   return (
     <Screen
       title={historyName(wording, history)}
-      subtitle={dotted(t('history'), format.day(history.completedAt))}
+      subtitle={dotted([t('history'), format.day(history.completedAt)])}
       action={
         <IconButton icon="share-outline" label={sheet.label} disabled={sheet.busy} onPress={sheet.onPress} />
       }
@@ -70,7 +71,7 @@ function HistoryRecord({ history }: { history: HistoryDetail }): ReactElement {
         title={history.description}
         pill={pill}
         aside={<DeliveryPill recordId={history.id} />}
-        subtitle={dotted(asset && assetLabel(asset), asset?.location)}
+        subtitle={dotted([asset && assetLabel(asset), asset?.location])}
         link={{ label: t('record.relatedWork'), onPress: () => router.push(`/asset/${history.assetId}`) }}
       />
       {!online && history.status !== 'approved' && (

@@ -1,5 +1,6 @@
 import { assetLabel, type HistoryDetail, type Site } from '@millwright/domain';
 import type { Pill } from '@/src/components/status-pill';
+import { dotted } from '@/src/features/assets/dotted';
 import type { PdfBlock, PdfPage } from '@/src/features/pdf/pdf-page';
 import {
   flagSentences,
@@ -11,7 +12,7 @@ import {
 } from './describe-history';
 import { describePart, describeTime, taskNotes } from './describe-lines';
 import type { SheetPhoto } from './sheet-photos';
-import { dotted, type Wording } from './use-wording';
+import type { Wording } from './use-wording';
 
 const stacked = (...lines: (string | false | undefined)[]): string => lines.filter(Boolean).join('\n');
 
@@ -27,7 +28,7 @@ function taskTable(wording: Wording, { tasks }: HistoryDetail): PdfBlock {
       { label: t('pdf.when'), nowrap: true },
     ],
     rows: tasks.map((task) => [
-      stacked(dotted(task.text, task.mandatory && t('record.mandatory')), ...taskNotes(wording, task)),
+      stacked(dotted([task.text, task.mandatory && t('record.mandatory')]), ...taskNotes(wording, task)),
       t(task.done ? 'record.done' : 'record.notDone'),
       nameOf(task.doneBy),
       task.doneAt ? format.dateTime(task.doneAt) : '',
@@ -67,7 +68,7 @@ function partTable(wording: Wording, history: HistoryDetail): PdfBlock {
     ],
     rows: history.partLines.map((line) => {
       const { name, code, movement, quantity, price, amount } = describePart(wording, line);
-      return [dotted(code, name), movement, quantity, price, amount];
+      return [dotted([code, name]), movement, quantity, price, amount];
     }),
     total: [t('pdf.total'), '', '', '', format.money(history.partsCost)],
   };
@@ -107,9 +108,9 @@ export function jobSheet(wording: Wording, history: HistoryDetail, printing: Pri
   return {
     fileTitle: [t('pdf.kind'), name, asset?.code].filter(Boolean).join(' '),
     site: printing.site.name,
-    kind: dotted(t('pdf.kind'), name),
+    kind: dotted([t('pdf.kind'), name]),
     title: history.description,
-    subtitle: dotted(asset && assetLabel(asset), asset?.location),
+    subtitle: dotted([asset && assetLabel(asset), asset?.location]),
     stamp: printing.stamp,
     blocks: [
       {

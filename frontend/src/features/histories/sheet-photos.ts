@@ -1,6 +1,7 @@
 import type { HistoryDetail } from '@millwright/domain';
+import { dotted } from '@/src/features/assets/dotted';
 import { isPhoto, type AttachedFile } from '@/src/features/attachments/attached-file';
-import { dotted, type Wording } from './use-wording';
+import type { Wording } from './use-wording';
 
 export interface SheetPhoto extends AttachedFile {
   caption: string;
@@ -15,7 +16,7 @@ export function sheetPhotos(
   { request, attachments, tasks }: HistoryDetail,
 ): SheetPhoto[] {
   const caption = (subject: string | undefined, userId: string, at: string): string =>
-    dotted(subject, nameOf(userId), format.dateTime(at));
+    dotted([subject, nameOf(userId), format.dateTime(at)]);
   const reported = request?.photoKeys.map((storageKey) => ({
     storageKey,
     caption: caption(t('pdf.reported'), request.createdBy, request.createdAt),

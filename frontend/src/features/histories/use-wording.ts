@@ -1,13 +1,14 @@
 import type { RecordReader } from '@millwright/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import type { Format } from '@/src/data/format';
 import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 
 /** What it takes to put a history into words, for the screen or for paper. */
 export interface Wording {
   t: TFunction<'histories'>;
-  format: ReturnType<typeof useFormat>;
+  format: Format;
   records: RecordReader;
   nameOf: (userId: string | undefined) => string;
 }
@@ -18,5 +19,3 @@ export function useWording(): Wording {
   const format = useFormat();
   return { t, format, records: useEngine().records, nameOf: (id) => (id ? format.fullName(id) : '') };
 }
-
-export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');

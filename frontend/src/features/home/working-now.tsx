@@ -6,6 +6,7 @@ import { Row } from '@/src/components/row';
 import { Section } from '@/src/components/section';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
+import { dotted } from '@/src/features/assets/dotted';
 import { TimerDigits } from '@/src/features/work/timer-digits';
 
 /** The user's running timer, which is on a job or on a history that was sent back to them. */
@@ -24,7 +25,7 @@ export function WorkingNow(): ReactElement | null {
         icon="play"
         tone="blue"
         title={work.description}
-        subtitle={[work.number, asset && assetLabel(asset)].filter(Boolean).join(' · ')}
+        subtitle={dotted([work.number, asset && assetLabel(asset)])}
         figure={<TimerDigits startAt={timer.startAt} />}
         onPress={() =>
           router.navigate({ pathname: job ? '/job/[id]' : '/history/[id]/edit', params: { id: work.id } })

@@ -7,6 +7,7 @@ import { Text } from '@/src/components/text';
 import { TimelineRow } from '@/src/components/timeline-row';
 import { useFormat } from '@/src/data/use-format';
 import { useList, useRecord } from '@/src/data/use-records';
+import { dotted } from '@/src/features/assets/dotted';
 import { DeliveryPill } from '@/src/features/sync/delivery-pill';
 
 const mostShown = 20;
@@ -61,7 +62,7 @@ function TransactionRow({ transaction, uom, ...place }: TransactionRowProps): Re
       {...looks[type]}
       {...place}
       title={t(`moved.${type}`, { qty: format.quantity(qty, uom) })}
-      subtitle={[store?.name, job?.number, userId && format.personName(userId)].filter(Boolean).join(' · ')}
+      subtitle={dotted([store?.name, job?.number, userId && format.personName(userId)])}
       when={format.dateTime(at)}
     >
       <DeliveryPill recordId={id} />

@@ -7,6 +7,7 @@ import {
   type RecordReader,
 } from '@millwright/domain';
 import type { Format } from '@/src/data/format';
+import { dotted } from '@/src/features/assets/dotted';
 import { i18n } from '@/src/i18n';
 import type { sync } from '@/src/i18n/en/sync';
 import type { PendingChange } from '@/src/sync/pending-change';
@@ -74,5 +75,5 @@ export function describePlace({ workId = '', payload }: PendingChange, records: 
   const work = records.get('workOrder', workId) ?? records.get('workHistory', workId);
   const holder = work ?? records.get('meter', meterId) ?? records.get('workRequest', id);
   const asset = records.get('asset', assetId ?? holder?.assetId ?? id);
-  return [work?.number, asset && assetLabel(asset)].filter(Boolean).join(' · ');
+  return dotted([work?.number, asset && assetLabel(asset)]);
 }

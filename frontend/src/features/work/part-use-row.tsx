@@ -6,6 +6,7 @@ import { Row } from '@/src/components/row';
 import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
+import { dotted } from '@/src/features/assets/dotted';
 import { addPartLine, removePartLine } from './part-intents';
 import type { WorkSectionProps } from './section-props';
 import { submitTap } from './submit-tap';
@@ -51,7 +52,7 @@ export function PartUseRow({ editor, readOnly, use, onChange }: PartUseRowProps)
     <Row
       bare
       title={name}
-      subtitle={amounts.filter(Boolean).join(' · ')}
+      subtitle={dotted(amounts)}
       figure={format.money(costOf([], lines).partsCost)}
       trailing={control()}
     />
