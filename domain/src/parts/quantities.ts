@@ -1,12 +1,19 @@
 import { inPosition } from '../histories/detail';
 import type { RecordReader } from '../records/reader';
-import { add, type Decimal, isPositive, smaller, subtract, sum } from '../values/decimal';
+import { add, compare, type Decimal, isPositive, smaller, subtract, sum } from '../values/decimal';
+import { compareText } from '../values/instant';
 import type { PartLine, StockLevel } from './records';
 
 export function availableOf(level: Pick<StockLevel, 'onHand' | 'reserved'> | undefined): Decimal {
   const free = level ? subtract(level.onHand, level.reserved) : '0';
   return isPositive(free) ? free : '0';
 }
+
+export const fullestStore = (levels: readonly StockLevel[]): StockLevel | undefined =>
+  [...levels].sort((a, b) => compare(availableOf(b), availableOf(a)) || compareText(a.id, b.id))[0];
+
+export const totalAvailable = (levels: readonly StockLevel[]): Decimal =>
+  sum(levels.map(availableOf)).toFixed();
 
 /** The part lines of a job or direct history and of its supplements, oldest first. */
 export const allPartLinesOf = (records: RecordReader, workId: string): PartLine[] =>

@@ -1,4 +1,5 @@
 import type { Part } from '@millwright/domain';
+import { totalAvailable } from '@millwright/domain';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useFormat } from '@/src/data/use-format';
 import { useAll, useList, useReady } from '@/src/data/use-records';
 import { inCodeOrder } from '@/src/features/assets/asset-listing';
 import { useIsDestination } from '@/src/features/shell/use-is-destination';
-import { totalAvailable } from '@/src/features/work/stock-choice';
 import { useSearch } from '@/src/hooks/use-search';
 
 const searchText = ({ name, code, tagValues }: Part): string => [name, code, ...tagValues].join(' ');

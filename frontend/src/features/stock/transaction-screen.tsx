@@ -1,4 +1,4 @@
-import { availableOf, type Intent, type Signature } from '@millwright/domain';
+import { availableOf, fullestStore, type Intent, type Signature } from '@millwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,6 @@ import { useFormCheck } from '@/src/features/forms/use-form-check';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { PartPickerSheet } from '@/src/features/work/part-picker-sheet';
-import { fullestStore } from '@/src/features/work/stock-choice';
 import { i18n } from '@/src/i18n';
 import { JobField } from './job-field';
 import { StockFacts } from './stock-facts';

@@ -1,4 +1,4 @@
-import { compareText, type Part, type RecordReader } from '@millwright/domain';
+import { compareText, type Part, type RecordReader, totalAvailable } from '@millwright/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
@@ -10,7 +10,6 @@ import { useAll, useReady } from '@/src/data/use-records';
 import { useTagLookup } from '@/src/data/use-tag-lookup';
 import type { Scan, Verdict } from '@/src/features/scanner/scan';
 import { ScannerSheet } from '@/src/features/scanner/scanner-sheet';
-import { totalAvailable } from './stock-choice';
 
 interface PartPickerSheetProps {
   open: boolean;

@@ -1,4 +1,4 @@
-import { availableOf, type Decimal, figuresOf, type Part } from '@millwright/domain';
+import { availableOf, type Decimal, figuresOf, fullestStore, type Part } from '@millwright/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/src/components/chip';
@@ -8,7 +8,6 @@ import { useList, useRecord, useSelect } from '@/src/data/use-records';
 import { uuid } from '@/src/device/uuid';
 import { useNow } from '@/src/hooks/use-now';
 import { addPartLine, removePartLine } from './part-intents';
-import { fullestStore } from './stock-choice';
 import { submitTap } from './submit-tap';
 import { useWorkSelect, type WorkEditor } from './work-editor';
 

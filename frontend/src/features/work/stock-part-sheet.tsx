@@ -1,4 +1,4 @@
-import { add, isPositive, type Part, type PartUse, subtract } from '@millwright/domain';
+import { add, fullestStore, isPositive, type Part, type PartUse, subtract } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { requiredText, typedQuantity } from '@/src/features/forms/typed-fields';
 import { i18n } from '@/src/i18n';
 import { FormSheet } from './form-sheet';
 import { addPartLine, removePartLine } from './part-intents';
-import { fullestStore, StoreChoice } from './stock-choice';
+import { StoreChoice } from './store-choice';
 import { submitTap } from './submit-tap';
 import { useWorkSelect, type WorkEditor } from './work-editor';
 

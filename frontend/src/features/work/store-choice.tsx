@@ -1,15 +1,9 @@
-import { availableOf, compare, compareText, type Decimal, type StockLevel, sum } from '@millwright/domain';
+import { availableOf, type StockLevel } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/src/components/chip-group';
 import { useFormat } from '@/src/data/use-format';
 import { useAll } from '@/src/data/use-records';
-
-export const fullestStore = (levels: readonly StockLevel[]): StockLevel | undefined =>
-  [...levels].sort((a, b) => compare(availableOf(b), availableOf(a)) || compareText(a.id, b.id))[0];
-
-export const totalAvailable = (levels: readonly StockLevel[]): Decimal =>
-  sum(levels.map(availableOf)).toFixed();
 
 interface StoreChoiceProps {
   levels: readonly StockLevel[];
