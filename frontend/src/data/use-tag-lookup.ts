@@ -2,8 +2,8 @@ import { type MemoryRecords, type RecordOf, tagKey } from '@millwright/domain';
 import { useCallback, useEffect } from 'react';
 import { useEngine } from './use-engine';
 
-const taggedEntities = ['asset', 'part', 'meter'] as const;
-type Tagged = (typeof taggedEntities)[number];
+export const taggedEntities = ['asset', 'part', 'meter'] as const;
+export type Tagged = (typeof taggedEntities)[number];
 
 export type TagMatch = { [E in Tagged]: { entity: E; record: RecordOf<E>; value: string } }[Tagged];
 

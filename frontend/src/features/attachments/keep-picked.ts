@@ -1,7 +1,7 @@
 import { limits } from '@millwright/domain';
 import type { FileStore, PickedFile, StoredFile } from '@/src/device/file-types';
 import { encodePhoto } from '@/src/device/photo-encoder';
-import { StorageError } from '@/src/device/storage-types';
+import { isFull } from '@/src/sync/stored-values';
 
 export type RefusalReason = 'tooLarge' | 'empty' | 'notAPhoto' | 'tooMany' | 'storageFull' | 'unreadable';
 
@@ -27,7 +27,7 @@ async function keepWithRoom(store: FileStore, file: PickedFile): Promise<StoredF
   try {
     return await store.keep(file);
   } catch (error) {
-    if (!(error instanceof StorageError && error.kind === 'full')) throw error;
+    if (!isFull(error)) throw error;
     // Downloads can be fetched again; this file cannot.
     await store.dropDownloads();
     return store.keep(file);
@@ -57,7 +57,7 @@ async function keepOne(
     if (measured) await store.remove(kept.storageKey);
     return measured ?? kept;
   } catch (error) {
-    return error instanceof StorageError && error.kind === 'full' ? 'storageFull' : 'unreadable';
+    return isFull(error) ? 'storageFull' : 'unreadable';
   }
 }
 

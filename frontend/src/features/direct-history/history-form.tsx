@@ -15,6 +15,7 @@ import { useDraftForm } from '@/src/data/use-draft-form';
 import { useRecord } from '@/src/data/use-records';
 import { useSubmit } from '@/src/data/use-submit';
 import { AssetField } from '@/src/features/assets/asset-field';
+import { passesSchema } from '@/src/features/forms/passes-schema';
 import { optionalText, requiredText, typedDowntime } from '@/src/features/forms/typed-fields';
 import { SignButton } from '@/src/features/signing/sign-button';
 import { DowntimeField } from '@/src/features/work/downtime-field';
@@ -77,8 +78,7 @@ export function HistoryForm(props: HistoryFormProps): ReactElement {
   const needsDowntime = asset?.status === 'down';
 
   async function validate(): Promise<boolean> {
-    let valid = false;
-    await form.handleSubmit(() => (valid = true))();
+    let valid = await passesSchema(form);
     if (needsDowntime && form.getValues('downtimeMinutes').trim() === '') {
       form.setError('downtimeMinutes', { message: t('work:downtime.required') });
       valid = false;

@@ -1,9 +1,9 @@
 import {
   assetLabel,
-  isOutstanding,
-  siteClock,
   type Intent,
+  isOutstanding,
   type Signature,
+  siteDay,
   type WorkOrder,
 } from '@millwright/domain';
 import { router } from 'expo-router';
@@ -72,7 +72,7 @@ function PlanForm({ job, draftKey }: { job: WorkOrder; draftKey: string }): Reac
   const { t } = useTranslation('planning');
   const { site } = useMe();
   const { submit, check, error } = useSubmit();
-  const dueDay = siteClock(job.dueAt, site.timeZone).format('YYYY-MM-DD');
+  const dueDay = siteDay(job.dueAt, site.timeZone);
   const form = useDraftForm(draftKey, {
     schema: planSchema,
     defaultValues: { assigneeIds: job.assigneeIds, priority: job.priority, dueAt: dueDay },

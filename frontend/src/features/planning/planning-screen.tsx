@@ -1,11 +1,4 @@
-import {
-  assetLabel,
-  byUrgency,
-  compareText,
-  isOutstanding,
-  type WorkOrder,
-  type WorkRequest,
-} from '@millwright/domain';
+import { assetLabel, byUrgency, isOutstanding, type WorkOrder, type WorkRequest } from '@millwright/domain';
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +8,7 @@ import { ListScreen } from '@/src/components/list-screen';
 import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useAll, useReady, useRecord } from '@/src/data/use-records';
+import { byPriorityThenAge } from '@/src/features/assets/detail/open-work-order';
 import { dotted } from '@/src/features/assets/dotted';
 import { jobNumber } from '@/src/features/jobs/job-look';
 import { JobRow } from '@/src/features/jobs/job-row';
@@ -41,9 +35,7 @@ function usePlanningLists(): Record<View, Item[]> {
       unassigned: open.filter(({ assigneeIds }) => assigneeIds.length === 0),
       // A job that is completed can still be waiting for one, so that a colleague can sign too.
       overrides: jobs.filter(({ override }) => override?.status === 'requested').sort(byUrgency(now)),
-      requests: requests
-        .filter(({ status }) => status === 'submitted')
-        .sort((a, b) => a.priority - b.priority || compareText(a.createdAt, b.createdAt)),
+      requests: requests.filter(({ status }) => status === 'submitted').sort(byPriorityThenAge),
     };
   }, [jobs, requests, now]);
 }

@@ -16,7 +16,7 @@ interface RequestRowProps {
 }
 
 export function RequestRow({ request, assetId }: RequestRowProps): ReactElement {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'jobs']);
   const format = useFormat();
   const asset = useRecord('asset', request.assetId === assetId ? undefined : request.assetId);
   const delivery = useDelivery(request.id);
@@ -34,7 +34,7 @@ export function RequestRow({ request, assetId }: RequestRowProps): ReactElement 
       ])}
       pill={pill}
       note={delivery ? t('unsent') : request.declineReason}
-      figure={`P${request.priority}`}
+      figure={t('jobs:priority', { priority: request.priority })}
       figureCaption={count > 0 ? t('photos', { count }) : undefined}
       onPress={() => router.push(`/request/${request.id}`)}
     />

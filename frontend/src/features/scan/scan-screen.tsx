@@ -8,9 +8,10 @@ import { Screen } from '@/src/components/screen';
 import { useMe } from '@/src/data/use-me';
 import { useReady } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
+import { taggedEntities } from '@/src/data/use-tag-lookup';
 import type { Scan, Verdict } from '@/src/features/scanner/scan';
 import { Scanner, type ScannerHandle } from '@/src/features/scanner/scanner';
-import { scannable, useScanLookup, type Scanned } from './use-scan-lookup';
+import { useScanLookup, type Scanned } from './use-scan-lookup';
 
 const abilities = { asset: 'viewAssets', part: 'moveStock', meter: 'maintain' } as const;
 
@@ -29,7 +30,7 @@ export function ScanScreen(): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
   const { user, site } = useMe();
   const { online } = useSyncStatus();
-  const ready = useReady(...scannable);
+  const ready = useReady(...taggedEntities);
   const lookUp = useScanLookup();
   const scanner = useRef<ScannerHandle>(null);
   const [miss, setMiss] = useState<Miss>();

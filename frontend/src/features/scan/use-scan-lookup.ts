@@ -1,16 +1,13 @@
 import type { MemoryRecords, RecordOf } from '@millwright/domain';
 import { useEngine } from '@/src/data/use-engine';
-import { useEarlyTagIndex, useTagLookup } from '@/src/data/use-tag-lookup';
+import { type Tagged, taggedEntities, useEarlyTagIndex, useTagLookup } from '@/src/data/use-tag-lookup';
 import type { Scan } from '@/src/features/scanner/scan';
 
-export const scannable = ['asset', 'part', 'meter'] as const;
-type Scannable = (typeof scannable)[number];
-
-export type Scanned = { [E in Scannable]: { entity: E; record: RecordOf<E> } }[Scannable];
+export type Scanned = { [E in Tagged]: { entity: E; record: RecordOf<E> } }[Tagged];
 
 function findByCode(records: MemoryRecords, values: readonly string[]): Scanned | undefined {
   const wanted = new Set(values.map((value) => value.toLowerCase()));
-  for (const entity of scannable) {
+  for (const entity of taggedEntities) {
     const record = records.all(entity).find(({ code }) => wanted.has(code.toLowerCase()));
     if (record) return { entity, record } as Scanned;
   }
