@@ -7,7 +7,7 @@ import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import type { PickedFile, StoredFile } from '@/src/device/file-types';
 import { chooseDocuments } from '@/src/device/pickers';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { spacing } from '@/src/theme/tokens';
 import { keepPicked, type Picked, type RefusedFile } from './keep-picked';
 import { SourceButton } from './source-button';

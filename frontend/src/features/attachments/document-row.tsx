@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
 import { Row } from '@/src/components/row';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { described, type AttachedFile } from './attached-file';
 import { useFileStore } from './use-file-store';
 import { useLocalCopy } from './use-local-copy';

@@ -6,9 +6,9 @@ import { Notice } from '@/src/components/notice';
 import { Camera, type CameraHandle } from '@/src/device/camera';
 import type { PickedFile } from '@/src/device/file-types';
 import { useCamera } from '@/src/device/use-camera';
-import { useSingleRun } from '@/src/device/use-single-run';
 import { CameraNotice } from '@/src/features/scanner/camera-notice';
 import { TorchButton } from '@/src/features/scanner/torch-button';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { spacing } from '@/src/theme/tokens';
 import { FullScreen } from './full-screen';
 

@@ -8,7 +8,7 @@ import { FormTextField } from '@/src/components/form-text-field';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { savePin } from '@/src/device/signing-pin';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { PIN_LENGTH, PIN_PATTERN } from './pin-rule';
 
 interface NewPinFormProps {

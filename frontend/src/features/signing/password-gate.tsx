@@ -4,7 +4,7 @@ import { Button } from '@/src/components/button';
 import { Text } from '@/src/components/text';
 import { TextField } from '@/src/components/text-field';
 import { checkPassword } from '@/src/data/session-actions';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 
 /** Shows its children once the server accepts the account's password, so a passer-by cannot replace a PIN. */
 export function PasswordGate({ children }: { children: ReactNode }): ReactElement {

@@ -10,7 +10,7 @@ import type { Prompt } from '@/src/device/authenticator-types';
 import { haptics } from '@/src/device/haptics';
 import { forgetCredential } from '@/src/device/signing-credential';
 import { checkPin } from '@/src/device/signing-pin';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { PIN_LENGTH, PIN_PATTERN } from './pin-rule';
 
 interface PinSheetProps {

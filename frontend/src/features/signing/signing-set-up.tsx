@@ -7,7 +7,7 @@ import { useEngine } from '@/src/data/use-engine';
 import { useMe } from '@/src/data/use-me';
 import { authenticator } from '@/src/device/authenticator';
 import type { PromptFailure, SigningMethod } from '@/src/device/authenticator-types';
-import { useSingleRun } from '@/src/device/use-single-run';
+import { useSingleRun } from '@/src/hooks/use-single-run';
 import { FailureNotice } from './failure-notice';
 import { NewPinForm } from './new-pin-form';
 import { useSignatory } from './use-signatory';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { crashReports } from './crash-reports';
-import { StorageError } from './storage-types';
+import { crashReports } from '@/src/device/crash-reports';
+import { StorageError } from '@/src/device/storage-types';
 
 export interface SingleRun {
   /** Ignored while an earlier run is under way, even within the same frame. */
