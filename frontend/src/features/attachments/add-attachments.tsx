@@ -10,6 +10,7 @@ import { chooseDocuments } from '@/src/device/pickers';
 import { useSingleRun } from '@/src/hooks/use-single-run';
 import { spacing } from '@/src/theme/tokens';
 import { keepPicked, type Picked, type RefusedFile } from './keep-picked';
+import { whilePreparingFiles } from './preparing-files';
 import { SourceButton } from './source-button';
 import { TakePhotoButton } from './take-photo-button';
 import { useFileStore } from './use-file-store';
@@ -46,9 +47,12 @@ export function AddAttachments({
   function add(kind: Picked['kind'], pick: () => Promise<PickedFile[]>): void {
     run(async () => {
       setRefused([]);
-      const outcome = await keepPicked(store, { kind, files: await pick() }, remaining);
-      setRefused(outcome.refused);
-      if (outcome.kept.length > 0) await latestOnAdd.current(outcome.kept);
+      const files = await pick();
+      await whilePreparingFiles(async () => {
+        const outcome = await keepPicked(store, { kind, files }, remaining);
+        setRefused(outcome.refused);
+        if (outcome.kept.length > 0) await latestOnAdd.current(outcome.kept);
+      });
     });
   }
 

@@ -15,6 +15,7 @@ import { useDraftForm } from '@/src/data/use-draft-form';
 import { useRecord } from '@/src/data/use-records';
 import { useSubmit } from '@/src/data/use-submit';
 import { AssetField } from '@/src/features/assets/asset-field';
+import { useIsPreparingFiles } from '@/src/features/attachments/preparing-files';
 import { passesSchema } from '@/src/features/forms/passes-schema';
 import { optionalText, requiredText, typedDowntime } from '@/src/features/forms/typed-fields';
 import { SignButton } from '@/src/features/signing/sign-button';
@@ -69,6 +70,7 @@ export function HistoryForm(props: HistoryFormProps): ReactElement {
   } = props;
   const { t } = useTranslation(['directHistory', 'work']);
   const { submit, error } = useSubmit();
+  const preparingFiles = useIsPreparingFiles();
   const scrollRef = useRef<ScrollView>(null);
   const form = useDraftForm(wordsKey(editor.id), { schema, defaultValues: prefill });
   const { control } = form;
@@ -116,7 +118,7 @@ export function HistoryForm(props: HistoryFormProps): ReactElement {
       footer={
         <>
           {error ? <Notice tone="error" message={error} /> : null}
-          <SignButton label={saveLabel} validate={validate} onSigned={save} />
+          <SignButton label={saveLabel} validate={validate} disabled={preparingFiles} onSigned={save} />
         </>
       }
     >

@@ -17,6 +17,7 @@ import { uuid } from '@/src/device/uuid';
 import { AssetField } from '@/src/features/assets/asset-field';
 import { AddAttachments } from '@/src/features/attachments/add-attachments';
 import { AttachmentList } from '@/src/features/attachments/attachment-list';
+import { useIsPreparingFiles } from '@/src/features/attachments/preparing-files';
 import { useFileStore } from '@/src/features/attachments/use-file-store';
 import { PriorityChoice } from '@/src/features/forms/priority-choice';
 import { requiredText } from '@/src/features/forms/typed-fields';
@@ -45,6 +46,7 @@ export function RequestFormScreen({
   const { t } = useTranslation('requests');
   const files = useFileStore();
   const { submit, check, error } = useSubmit();
+  const preparingFiles = useIsPreparingFiles();
   const draftKey = `request:${inspectionId ?? assetId}`;
   const form = useDraftForm(draftKey, {
     schema,
@@ -81,6 +83,7 @@ export function RequestFormScreen({
             label={t('form.submit')}
             reason={t('form.reason')}
             validate={async () => (await passes()) && check(request(uuid()))}
+            disabled={preparingFiles}
             onSigned={save}
           />
         </>

@@ -20,6 +20,7 @@ interface SignButtonProps {
   onSigned(signature: Signature): unknown;
   caption?: string;
   variant?: 'primary' | 'danger';
+  disabled?: boolean;
 }
 
 /** A face, or a finger already on the reader, can answer the prompt between the two halves of a double tap. */
