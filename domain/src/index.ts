@@ -14,6 +14,7 @@ export type { Change, ChangeEnvelope, ChangeName, Intent, Payload } from './chan
 export type { Actor } from './changes/context';
 export { type Refusal, type RefusalCode, refusalMessages, refusalOf } from './changes/refusal';
 export * from './histories/attempt';
+export * from './histories/blank';
 export * from './histories/cost';
 export * from './histories/detail';
 export * from './histories/imported';

@@ -20,7 +20,7 @@ export const decideHistory: Handler<'workHistory.update'> = (
 ) => {
   const { records, user, at } = context;
   const { method } = requireSignature(context, signature);
-  const history = findHistory(records, id) ?? records.need('workHistory', id);
+  const history = findHistory(records, id) ?? records.missing('workHistory');
   if (isOwnHistory(history, user.id)) refuse('own_history');
   if (history.status !== 'pending_approval') refuse('already_decided', { status: history.status });
   if (history.revision !== revision) refuse('stale_revision');

@@ -8,8 +8,8 @@ import { editTask, requireMandatoryTasks, writeTask } from '../jobs/tasks';
 import { writePartLine } from '../parts/part-lines';
 import { writeTypedTime } from '../time/entries';
 import { stopTimersOn } from '../time/timers';
-import { blankHistory } from './imported';
-import { linesParentOf } from './kinds';
+import { blankHistory } from './blank';
+import { awaitsSigning } from './kinds';
 import { signHistory } from './sign';
 import { findWork, type Work } from './work';
 
@@ -27,10 +27,7 @@ function openHistory(context: Context, { id, assetId, description }: Direct): Wo
       blankHistory({ id, type: 'direct', assetId, description, completedBy: user.id, completedAt: at }),
     );
   } else {
-    const awaitsItsAuthor =
-      existing.status === 'rejected' || (existing.status !== 'approved' && existing.signatures.length === 0);
-    if (!awaitsItsAuthor || linesParentOf(existing) !== id)
-      refuse('already_exists', { entity: 'workHistory' });
+    if (!awaitsSigning(existing)) refuse('already_exists', { entity: 'workHistory' });
     if (existing.completedBy !== user.id) refuse('not_yours');
     const asset =
       assetId === existing.assetId || existing.supplements

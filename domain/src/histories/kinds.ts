@@ -11,9 +11,13 @@ export const isRepair = ({ planned, supplements }: WorkHistory): boolean => !pla
 export const isOwnHistory = (history: WorkHistory, userId: string): boolean =>
   history.completedBy === userId || history.signatures.some((signature) => signature.userId === userId);
 
+/** Awaiting approval under somebody's signature. */
+export const isSigned = (history: WorkHistory | undefined): boolean =>
+  history?.status === 'pending_approval' && history.signatures.length > 0;
+
 /** A direct or supplementary history that its author can edit and sign: sent back, or never signed. */
+export const awaitsSigning = (history: WorkHistory): boolean =>
+  linesParentOf(history) === history.id && history.status !== 'approved' && !isSigned(history);
+
 export const awaitsAuthor = (history: WorkHistory, userId: string): boolean =>
-  history.completedBy === userId &&
-  linesParentOf(history) === history.id &&
-  (history.status === 'rejected' ||
-    (history.status === 'pending_approval' && history.signatures.length === 0));
+  history.completedBy === userId && awaitsSigning(history);

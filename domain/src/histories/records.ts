@@ -90,4 +90,3 @@ export type WorkHistory = z.infer<typeof workHistory>;
 
 /** Left by a completion that merged into a colleague's history, so that its own id still leads there. */
 export const historyAlias = z.object({ id, historyId: id, parentId: id });
-export type HistoryAlias = z.infer<typeof historyAlias>;

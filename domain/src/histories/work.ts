@@ -2,8 +2,8 @@ import type { Context } from '../changes/context';
 import { refuse } from '../changes/refusal';
 import type { WorkOrder } from '../jobs/records';
 import { derivedId } from '../records/lookups';
-import { blankHistory } from './imported';
-import { isOwnHistory } from './kinds';
+import { blankHistory } from './blank';
+import { isOwnHistory, isSigned } from './kinds';
 import type { WorkHistory } from './records';
 import { reviseHistory } from './revise';
 
@@ -28,8 +28,7 @@ export function findWork(context: Context, id: string): Work {
       history: job.historyId ? records.need('workHistory', job.historyId) : undefined,
     };
 
-  const history = records.get('workHistory', id);
-  if (!history) return findWork(context, records.need('workOrder', id).id);
+  const history = records.get('workHistory', id) ?? records.missing('workOrder');
   if (history.workOrderId && !history.supplements) return findWork(context, history.workOrderId);
   return { id, rootId: history.supplements ?? id, history };
 }
@@ -80,8 +79,7 @@ export function noteProgress(context: Context, workId: string): void {
     context.records.put('workOrder', { ...job, status: 'in_progress' });
   }
   if (!history) return;
-  const changedUnderSignature = history.status === 'pending_approval' && history.signatures.length > 0;
-  reviseHistory(context, history, changedUnderSignature ? { event: 'amended' } : undefined);
+  reviseHistory(context, history, isSigned(history) ? { event: 'amended' } : undefined);
 }
 
 /** Adds to a piece of work or, once that is closed, to a supplement, so that late work is never dropped. */

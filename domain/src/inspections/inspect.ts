@@ -1,7 +1,7 @@
+import { viewOf } from '../access/visibility';
 import { assetInService } from '../assets/status';
 import { type Handler, requireSignature } from '../changes/context';
 import { refuse } from '../changes/refusal';
-import { viewOf } from '../access/visibility';
 
 export const recordInspection: Handler<'inspection.create'> = (
   context,

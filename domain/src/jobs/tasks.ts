@@ -2,6 +2,7 @@ import type { Payload } from '../changes/change';
 import type { Context, Handler } from '../changes/context';
 import { refuse } from '../changes/refusal';
 import { inPosition } from '../histories/detail';
+import { isSigned } from '../histories/kinds';
 import { findWork, isClosed, recordOn, type Work } from '../histories/work';
 import { derivedId } from '../records/lookups';
 import type { Task } from './records';
@@ -31,9 +32,6 @@ export function editTask(context: Context, task: Task, edit: TaskEdit): void {
   records.put('task', edited);
 }
 
-const isSigned = ({ history }: Work): boolean =>
-  history?.status === 'pending_approval' && history.signatures.length > 0;
-
 export function writeTask(
   context: Context,
   work: Work,
@@ -47,7 +45,7 @@ export function writeTask(
     position: context.records.list('task', 'parent', work.id).length,
     text: added.text,
     // A signature said that every mandatory task was done, and must stay true.
-    mandatory: (added.mandatory ?? false) && !isSigned(work),
+    mandatory: (added.mandatory ?? false) && !isSigned(work.history),
     done: false,
     copyOf,
   };
@@ -89,7 +87,7 @@ export const updateTask: Handler<'task.update'> = (context, { id, ...edit }) => 
 
   const changesTick = edit.done !== undefined && edit.done !== task.done;
   if (!changesTick && !changesNote(context, task, edit)) return;
-  if (changesTick && task.done && task.mandatory && isSigned(work))
+  if (changesTick && task.done && task.mandatory && isSigned(work.history))
     refuse('task_signed', { task: task.text });
   recordOn(context, work.id, () => editTask(context, task, edit));
 };
@@ -102,14 +100,3 @@ export function requireMandatoryTasks(context: Context, workId: string): void {
   }
   if (missing.length > 0) refuse('tasks_missing', { tasks: missing.map(({ text }) => text).join('; ') });
 }
-
-export const addHandoverNote: Handler<'handoverNote.create'> = (context, { id, parentId, text }) =>
-  recordOn(context, parentId, (work) =>
-    context.records.create('handoverNote', {
-      id,
-      parentId: work.id,
-      userId: context.user.id,
-      text,
-      at: context.at,
-    }),
-  );

@@ -33,8 +33,11 @@ export class StagedRecords implements RecordReader {
   }
 
   need<E extends Entity>(entity: E, id: string): RecordOf<E> {
-    const record = this.get(entity, id);
-    if (record) return record;
+    return this.get(entity, id) ?? this.missing(entity);
+  }
+
+  /** Ends a change for want of a record: the server refuses it, and a device leaves it to the server. */
+  missing(entity: Entity): never {
     if (this.complete) refuse('not_found', { entity });
     throw new NotOnDevice();
   }

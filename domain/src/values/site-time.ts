@@ -49,6 +49,7 @@ export const siteClock = (instant: Instant, timeZone: string): Dayjs =>
 export function siteDay(instant: Instant, timeZone: string): string {
   const ms = Date.parse(instant);
   const wallMs = ms + offsetMs(ms, timeZone);
+  // Cutting the text is much quicker than formatting a date.
   const isSameDay = Math.floor(wallMs / dayMs) === Math.floor(ms / dayMs) && instant.endsWith('Z');
   return (isSameDay ? instant : toInstant(wallMs)).slice(0, 10);
 }

@@ -42,7 +42,7 @@ export const asset = (id: string, code: string, name: string, rest: Partial<Reco
     ...rest,
   });
 
-export const sealSop = {
+const sealSop = {
   id: 'seal-sop',
   code: 'SEAL',
   title: 'Pump seal change',
