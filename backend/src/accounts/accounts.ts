@@ -6,8 +6,6 @@ import type { Db } from '../db/tables';
 import { lockSites } from '../records/write';
 import { normalEmail } from './account-rows';
 
-export { normalEmail };
-
 export interface Account {
   userId: string;
   siteId: string;
@@ -35,34 +33,24 @@ export const normalPassword = (password: string): string => password.normalize('
 export const hashPassword = (password: string): Promise<string> =>
   hash(normalPassword(password), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
 
-async function signOutEverywhere(
+/** Also ends those users' sign-ins. */
+export async function setPasswordHash(
   store: Store,
   userIds: readonly string[],
-  passwordHash?: string,
+  passwordHash: string,
 ): Promise<void> {
   const accounts = await forKeys(userIds, (some) =>
     store.db.selectFrom('accounts').select('site_id').where('user_id', 'in', some),
   );
   const siteIds = accounts.map(({ site_id }) => site_id);
   await lockSites(store, siteIds, async ({ db, site }) => {
-    if (passwordHash) {
-      await forKeys(userIds, (some) =>
-        db.updateTable('accounts').set({ password_hash: passwordHash }).where('user_id', 'in', some),
-      );
-    }
+    await forKeys(userIds, (some) =>
+      db.updateTable('accounts').set({ password_hash: passwordHash }).where('user_id', 'in', some),
+    );
     await forKeys(userIds, (some) => db.deleteFrom('sessions').where('user_id', 'in', some));
     for (const siteId of siteIds) site(siteId).accessChanged();
   });
 }
-
-export const endSignIns = (store: Store, userId: string): Promise<void> => signOutEverywhere(store, [userId]);
-
-/** Also ends those users' sign-ins. */
-export const setPasswordHash = (
-  store: Store,
-  userIds: readonly string[],
-  passwordHash: string,
-): Promise<void> => signOutEverywhere(store, userIds, passwordHash);
 
 export async function setPassword(store: Store, email: string, password: string): Promise<void> {
   const { min, max } = passwordLength;

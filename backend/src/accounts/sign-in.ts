@@ -6,7 +6,8 @@ import { verify } from '@node-rs/argon2';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';
 import { readRecord } from '../records/read';
-import { hashPassword, normalEmail, normalPassword } from './accounts';
+import { normalEmail } from './account-rows';
+import { hashPassword, normalPassword } from './accounts';
 import { startSession } from './sessions';
 import { LoginThrottle } from './throttle';
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import pg from 'pg';
 
-export const postgresUrl = process.env.TEST_POSTGRES_URL;
+const postgresUrl = process.env.TEST_POSTGRES_URL;
 
 async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);
