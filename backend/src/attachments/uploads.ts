@@ -12,6 +12,7 @@ import { lockSite } from '../records/write';
 
 export type NewUpload = Pick<Upload, 'id' | 'userId' | 'name' | 'mime'> & { siteId: string };
 type Content = Buffer | AsyncIterable<Buffer>;
+export type Receive = (content: Content) => Promise<void>;
 
 /** Named by a hash, so that no id can reach another folder or collide on a disk that ignores case. */
 export function uploadPath({ attachmentsDir }: Store, siteId: string, id: string): string {
@@ -22,7 +23,7 @@ export function uploadPath({ attachmentsDir }: Store, siteId: string, id: string
 const incomingDir = ({ attachmentsDir }: Store): string => join(attachmentsDir, 'incoming');
 
 /** A file on its way in: on disk, but unknown to any site until it is kept. */
-export class IncomingFile {
+class IncomingFile {
   private readonly path: string;
 
   constructor(private readonly store: Store) {
@@ -57,11 +58,16 @@ export class IncomingFile {
   }
 }
 
-export async function storeUpload(store: Store, upload: NewUpload, content: Content): Promise<void> {
+/** Takes in a file that `send` writes and then describes, and returns its storage key. */
+export async function storeUpload(
+  store: Store,
+  send: (receive: Receive) => Promise<NewUpload>,
+): Promise<string> {
   const file = new IncomingFile(store);
   try {
-    await file.receive(content);
+    const upload = await send((content) => file.receive(content));
     await file.keep(upload);
+    return upload.id;
   } finally {
     await file.discard();
   }

@@ -9,7 +9,7 @@ import { create as contentDisposition } from 'content-disposition';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { IncomingFile, type NewUpload, uploadPath } from '../attachments/uploads';
+import { type NewUpload, type Receive, storeUpload, uploadPath } from '../attachments/uploads';
 import type { Store } from '../db/store';
 import type { Api } from '../http/api';
 import { invalid, notFound } from '../http/api-error';
@@ -29,7 +29,7 @@ const cleanName = (sent: string): string =>
 
 async function receiveForm(
   request: FastifyRequest,
-  file: IncomingFile,
+  receive: Receive,
 ): Promise<Pick<NewUpload, 'id' | 'name' | 'mime'>> {
   const { RequestFileTooLargeError } = request.server.multipartErrors;
   if (!request.isMultipart()) throw invalid('Send the file as multipart/form-data, in a field named "file".');
@@ -41,7 +41,7 @@ async function receiveForm(
   try {
     for await (const part of request.parts()) {
       if (part.type === 'file') {
-        await file.receive(part.file);
+        await receive(part.file);
         if (part.file.truncated) throw new RequestFileTooLargeError();
         described = { name: cleanName(part.filename ?? ''), mime: part.mimetype.slice(0, limits.shortText) };
       } else if (part.fieldname === 'id') id = part.value;
@@ -76,14 +76,12 @@ export async function attachmentRoutes(api: Api, store: Store): Promise<void> {
     },
     async (request) => {
       const { user, site } = request.session;
-      const file = new IncomingFile(store);
-      try {
-        const upload = await receiveForm(request, file);
-        await file.keep({ ...upload, siteId: site.id, userId: user.id });
-        return { storageKey: upload.id };
-      } finally {
-        await file.discard();
-      }
+      const storageKey = await storeUpload(store, async (receive) => ({
+        ...(await receiveForm(request, receive)),
+        siteId: site.id,
+        userId: user.id,
+      }));
+      return { storageKey };
     },
   );
 
