@@ -5,9 +5,9 @@ import { type Instant, minuteMs, toInstant } from '@millwright/domain';
 import { writeDeferred } from './admin/import/deferred';
 import { clearAbandonedUploads } from './attachments/uploads';
 import type { Store } from './db/store';
+import type { ErrorLog } from './error-log';
 import { readSites } from './records/read';
 import { lockSite } from './records/write';
-import type { ErrorLog } from './sync/apply-changes';
 
 const everyMs = 15 * minuteMs;
 

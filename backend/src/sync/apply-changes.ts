@@ -14,13 +14,10 @@ import { changeEnvelope, parseChange } from '@millwright/domain/schemas';
 
 import type { Viewer } from '../accounts/sessions';
 import { bulkInsert, forKeys } from '../db/bulk';
+import type { ErrorLog } from '../error-log';
+import { GuessingReader } from '../records/guessing-reader';
 import { jobNumber, lockJobSerial, passJobNumbers } from '../records/job-numbers';
 import type { LockedSite } from '../records/locked-site';
-import { GuessingReader } from './guessing-reader';
-
-export interface ErrorLog {
-  error(details: object, message: string): void;
-}
 
 export type Submission = { id: string; viewer: Viewer; dependsOn: string[] } & (
   { change: Change } | { refusal: Refusal }

@@ -1,5 +1,5 @@
 import type { Store } from '../db/store';
-import type { ErrorLog } from './apply-changes';
+import type { ErrorLog } from '../error-log';
 import { eventFrame, type EventStream } from './event-stream';
 import { SiteChannel } from './site-channel';
 

@@ -4,9 +4,10 @@ import { limits, type PushResponse } from '@millwright/domain';
 
 import type { Viewer } from '../accounts/sessions';
 import type { Store } from '../db/store';
+import type { ErrorLog } from '../error-log';
 import { ApiError } from '../http/api-error';
 import { lockSite } from '../records/write';
-import { applyChanges, type ErrorLog, type Submission, submissionOf } from './apply-changes';
+import { applyChanges, type Submission, submissionOf } from './apply-changes';
 
 interface Push {
   submissions: Submission[];

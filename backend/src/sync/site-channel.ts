@@ -4,7 +4,7 @@ import { readSessions, type Viewer } from '../accounts/sessions';
 import { readPosition, type SitePosition } from '../db/organisation';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
-import type { ErrorLog } from './apply-changes';
+import type { ErrorLog } from '../error-log';
 import { formatCursor } from './cursor';
 import { eventFrame, type EventStream, mostNudgeCharacters } from './event-stream';
 import { pageJson, type PageRow } from './page';

@@ -8,8 +8,8 @@ import {
 
 import type { Db } from '../db/tables';
 import { notFound } from '../http/api-error';
+import { GuessingReader } from '../records/guessing-reader';
 import { parseRecord } from '../records/rows';
-import { GuessingReader } from '../sync/guessing-reader';
 import { readTimeline } from './page';
 
 const usualPageRows = 50;

@@ -9,7 +9,7 @@ import {
 } from '@millwright/domain';
 
 import type { Db } from '../db/tables';
-import { readListed, readNamed, readRecords } from '../records/read';
+import { readListed, readNamed, readRecords } from './read';
 
 /** What has been asked of one entity in one way. */
 interface Keys {

@@ -1,0 +1,3 @@
+export interface ErrorLog {
+  error(details: object, message: string): void;
+}
