@@ -72,3 +72,10 @@ test('histories filter across the site', async () => {
     ),
   ).toEqual([1, 5, 30, 0]);
 });
+
+test.each([
+  '/histories?assetId=&engineerId=&from=&to=&status=&type=&cursor=',
+  '/assets/pump/work?cursor=&q=&scope=',
+])('blank filters are ignored in %s', async (path) => {
+  expect(await server.get('sam', path)).toEqual(await server.get('sam', path.split('?')[0]!));
+});

@@ -6,6 +6,7 @@ import {
   historiesResponse,
   historyDetail,
 } from '@millwright/domain/schemas';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { Store } from '../db/store';
@@ -15,11 +16,19 @@ import { readHistories, readHistoryDetail } from '../timeline/histories';
 
 const params = z.object({ id: fields.id });
 
+/** A filter that is left blank, as a form sends it, is no filter. */
+async function dropBlankFilters(request: FastifyRequest): Promise<void> {
+  request.query = Object.fromEntries(
+    Object.entries(request.query as object).filter(([, value]) => value !== ''),
+  );
+}
+
 export function workRoutes(api: Api, store: Store): void {
   api.get(
     '/assets/:id/work',
     {
       config: { access: 'viewAssets' },
+      preValidation: dropBlankFilters,
       schema: {
         summary: "An asset's figures, open jobs and timeline",
         params,
@@ -34,6 +43,7 @@ export function workRoutes(api: Api, store: Store): void {
     '/histories',
     {
       config: { access: 'maintain' },
+      preValidation: dropBlankFilters,
       schema: {
         summary: 'Histories, newest first',
         querystring: historiesQuery,
