@@ -3,15 +3,11 @@ import { assetInService } from '../assets/status';
 import type { Payload } from '../changes/change';
 import { type Context, type Handler, requireSignature } from '../changes/context';
 import { refuse } from '../changes/refusal';
-import { dayMs, shift } from '../values/instant';
 import { untilInstant } from '../values/site-time';
-import { tasksFromSop } from './new-job';
+import { newJobDefaults, tasksFromSop } from './new-job';
 import type { WorkOrder } from './records';
 
 export type Plan = Pick<Payload<'workOrder.update'>, 'assigneeIds' | 'priority' | 'dueAt'>;
-
-const usualPriority = 3;
-const usualDaysToDue = 7;
 
 export function withPlan(
   { records, site }: Context,
@@ -41,14 +37,7 @@ export function createJob(context: Context, source: JobSource, plan: Plan = {}):
   assetInService(context, source.assetId);
   // Jobs and direct histories share one space of parent ids.
   if (records.get('workHistory', source.id)) refuse('already_exists', { entity: 'workHistory' });
-  const job: WorkOrder = {
-    ...source,
-    status: 'open',
-    assigneeIds: [],
-    priority: usualPriority,
-    dueAt: shift(at, usualDaysToDue * dayMs),
-    createdAt: at,
-  };
+  const job: WorkOrder = { ...source, ...newJobDefaults(at) };
   records.create('workOrder', withPlan(context, job, plan));
   if (job.sopId)
     for (const task of tasksFromSop(job.id, records.need('sop', job.sopId))) records.put('task', task);

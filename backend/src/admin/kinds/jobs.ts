@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
   can,
   compareText,
-  dayMs,
   isOutstanding,
   limits,
+  newJobDefaults,
   type Priority,
-  shift,
   tasksFromSop,
   type WorkOrder,
 } from '@millwright/domain';
@@ -90,21 +89,20 @@ export const jobs: Kind<typeof columns> = {
         if (account && stored?.assigneeIds.includes(account.userId)) return account.userId;
         return assigneeId(catalogue, account, email, siteId);
       });
-      const record: WorkOrder = {
+      const job = stored ?? {
         id: randomUUID(),
         number: given.number,
-        status: 'open',
-        origin: 'planned',
-        createdAt: now,
-        ...stored,
+        origin: 'planned' as const,
+        ...newJobDefaults(now),
+      };
+      const record: WorkOrder = {
+        ...job,
         assetId: asset.id,
         sopId,
         description: required(given.description ?? stored?.description ?? sop?.title, 'description'),
-        assigneeIds: given.assignees === undefined ? (stored?.assigneeIds ?? []) : [...new Set(assigneeIds)],
-        priority: given.priority ?? stored?.priority ?? 3,
-        dueAt: given.dueAt
-          ? instantOf(given.dueAt, catalogue.site(siteId).timeZone, 'end')
-          : (stored?.dueAt ?? shift(now, 7 * dayMs)),
+        assigneeIds: given.assignees === undefined ? job.assigneeIds : [...new Set(assigneeIds)],
+        priority: given.priority ?? job.priority,
+        dueAt: given.dueAt ? instantOf(given.dueAt, catalogue.site(siteId).timeZone, 'end') : job.dueAt,
       };
       if (!stored && sop)
         for (const task of tasksFromSop(record.id, sop)) catalogue.put(siteId, 'task', task);

@@ -1,4 +1,4 @@
-import type { Intent, Signature, Sop } from '@millwright/domain';
+import { type Intent, type Signature, type Sop, usualPriority } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
@@ -34,7 +34,14 @@ export function NewJobScreen({ assetId = '' }: { assetId?: string }): ReactEleme
   const { submit, check, error } = useSubmit();
   const form = useDraftForm(`newJob:${assetId}`, {
     schema,
-    defaultValues: { assetId, sopId: '', description: '', assigneeIds: [], priority: 3, dueAt: '' },
+    defaultValues: {
+      assetId,
+      sopId: '',
+      description: '',
+      assigneeIds: [],
+      priority: usualPriority,
+      dueAt: '',
+    },
   });
   const { control } = form;
   const { scrollRef, passes } = useFormCheck(form, 'assetId');
