@@ -25,7 +25,7 @@ figcaption { grid-column: 1 / -1; padding-left: 3mm; font: bold 9pt/1.1 ui-monos
 }`;
 
 function figure({ code, name, tag }: Label): string {
-  const { path, modules } = qrOutline(tag);
+  const { path, modules } = qrOutline(tag, (x, y, length) => `M${x} ${y}h${length}v1h-${length}z`);
   return `<figure>
 <svg viewBox="0 0 ${modules} ${modules}" shape-rendering="crispEdges" role="img" aria-label="QR code of ${escapeHtml(code)}"><path d="${path}"/></svg>
 <p><strong>${escapeHtml(code)}</strong>${escapeHtml(name)}</p>

@@ -28,13 +28,19 @@ export function inPages(labels: readonly Label[]): Label[][] {
   );
 }
 
-/** A QR code as an SVG path, one unit to a module, inside the quiet zone that readers need. */
-export function qrOutline(text: string): { path: string; modules: number } {
+/** A QR code's dark runs, each worded by `draw`: one unit to a module, inside the quiet zone that readers need. */
+export function qrOutline(
+  text: string,
+  draw: (x: number, y: number, length: number) => string,
+): { path: string; modules: number } {
   const { data, size } = encode(text, { ecc: 'Q', border: 4 });
-  const runs = data.flatMap((row, y) =>
-    [...row.map(Number).join('').matchAll(/1+/g)].map(
-      ({ 0: { length }, index: x }) => `M${x} ${y}h${length}v1h-${length}z`,
-    ),
-  );
+  const runs: string[] = [];
+  data.forEach((row, y) => {
+    for (let x = row.indexOf(true); x >= 0;) {
+      const end = row.indexOf(false, x);
+      runs.push(draw(x, y, end - x));
+      x = row.indexOf(true, end);
+    }
+  });
   return { path: runs.join(''), modules: size };
 }

@@ -1,4 +1,11 @@
-import { breakTextIntoLines, grayscale, PDFDocument, type PDFFont, StandardFonts } from '@cantoo/pdf-lib';
+import {
+  breakTextIntoLines,
+  PDFDocument,
+  type PDFFont,
+  PDFOperator,
+  type PDFOperatorNames,
+  StandardFonts,
+} from '@cantoo/pdf-lib';
 
 import { inPages, type Label, qrOutline, sheet } from './label';
 
@@ -13,6 +20,13 @@ const sizeToFit = (text: string, font: PDFFont, largest: number, width: number):
   Math.min(largest, width / font.widthOfTextAtSize(text, 1));
 
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
+
+/** One piece of page content. The library would keep an object for every edge, which is gigabytes for a large site. */
+function qrCode(tag: string, left: number, top: number): PDFOperator {
+  const { path, modules } = qrOutline(tag, (x, y, length) => `${x} ${y} ${length} 1 re\n`);
+  const unit = codeSize / modules;
+  return PDFOperator.of(`q ${unit} 0 0 ${-unit} ${left} ${top} cm 0 g\n${path}f Q` as PDFOperatorNames);
+}
 
 /** PDF's built-in fonts cover Western European text only, so a label with other letters is an error. */
 export async function labelSheetPdf(labels: readonly Label[]): Promise<Uint8Array> {
@@ -41,8 +55,7 @@ export async function labelSheetPdf(labels: readonly Label[]): Promise<Uint8Arra
       const [column, row] = [place % sheet.columns, Math.floor(place / sheet.columns)];
       const x = points(sheet.left + column * (sheet.labelWidth + sheet.columnGap) + sheet.padding);
       const y = points(sheet.height - sheet.top - row * sheet.labelHeight - sheet.padding);
-      const { path, modules } = qrOutline(tag);
-      page.drawSvgPath(path, { x, y, scale: codeSize / modules, color: grayscale(0) });
+      page.pushOperators(qrCode(tag, x, y));
 
       write(tag, fixed, sizeToFit(tag, fixed, 10, innerWidth - inset), x + inset, y - codeSize - 9);
       write(code, bold, sizeToFit(code, bold, 12, captionWidth), x + codeSize, y - inset - 9);
