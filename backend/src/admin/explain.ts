@@ -2,11 +2,9 @@ type SystemError = NodeJS.ErrnoException & { address?: string; port?: number; ho
 
 const causes: Record<string, (error: SystemError) => string> = {
   ENOENT: ({ path }) => `${path}: no such file or folder.`,
-  EACCES: ({ path, port }) => `${path ?? `Port ${port}`}: permission denied.`,
+  EACCES: ({ path }) => `${path ?? 'That'}: permission denied.`,
   EISDIR: ({ path }) => `${path ?? 'That'} is a folder, not a file.`,
   ENOSPC: () => 'The disk is full.',
-  EADDRINUSE: ({ port }) => `Port ${port} is in use. Choose another with --port.`,
-  EADDRNOTAVAIL: ({ address }) => `${address} is not an address of this machine. Check --host.`,
   ENOTFOUND: ({ hostname }) => `There is no host named ${hostname}. Check --host or DATABASE_URL.`,
   ECONNREFUSED: ({ address, port }) =>
     `PostgreSQL at ${address}:${port} refused the connection. Check DATABASE_URL.`,

@@ -12,10 +12,7 @@ const signals = ['SIGINT', 'SIGTERM'] as const;
 async function runUntilSignal(server: { url: string; close(): Promise<void> }): Promise<void> {
   // The listeners stay, since npm passes on a Ctrl-C that the terminal has delivered already.
   const signalled = new Promise((resolve) => signals.forEach((signal) => process.on(signal, resolve)));
-  // Browsers offer fingerprint signing on the name localhost, but not on a bare address.
-  console.log(
-    `Millwright is serving at ${server.url.replace(/127\.0\.0\.1|0\.0\.0\.0|\[::1?]/, 'localhost')}`,
-  );
+  console.log(`Millwright is serving at ${server.url}`);
   await signalled;
   await server.close();
 }
