@@ -55,6 +55,8 @@ function project(platform) {
     },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
+      // Its build for React Native is ES modules, which Jest does not load.
+      '^uuid$': require.resolve('uuid'),
       ...Object.fromEntries(
         Object.entries(hardware).map(([name, fake]) => [
           `^${name}$`,

@@ -6,7 +6,7 @@ const unusedByIndex = {
     /\/(Button|CheckBox|ImageBackground|LayoutAnimation|PanResponder|Picker|ProgressBar|Switch|Touchable\w*|\w+List)$/,
   'react-native-web/dist/vendor/react-native/Animated/Animated.js': /\/Animated\w+List$/,
   'react-i18next/dist/es/index.js': /Trans(WithoutContext)?\.js$/,
-  'uuid/dist/esm-browser/index.js': /\/v[^4]\w*\.js$/,
+  'uuid/dist/esm-browser/index.js': /\/v[^7]\w*\.js$/,
 };
 
 const entries = Object.entries(unusedByIndex);
