@@ -182,6 +182,20 @@ describe('work that arrives late', () => {
     expect(pending).toMatchObject([{ downtimeMinutes: 100 - site.history.downtimeMinutes }]);
   });
 
+  test('takes over the downtime that a supplement counted until it was rejected', () => {
+    const site = approved({ downtimeMinutes: 60 }).do('eddie', complete({ downtimeMinutes: 900 }));
+    const mistaken = site.supplements[0]!;
+    site.do('erin', complete({ downtimeMinutes: 100 })).do('sam', reject(mistaken));
+    site.do('sam', approve(site.supplements.find(({ id }) => id !== mistaken.id)!));
+    expect(pumpFigures(site).downtimeMinutes).toBe(100);
+  });
+
+  test('its author can lower its downtime', () => {
+    const downtime = (downtimeMinutes) => change('workOrder.update', { id: 'job1', downtimeMinutes });
+    const site = approved({ downtimeMinutes: 60 }).do('eddie', downtime(900), downtime(90));
+    expect(site.supplements).toMatchObject([{ downtimeMinutes: 30 }]);
+  });
+
   test('its author may not approve it, even unsigned', () => {
     const site = approved().do('sofia', logTime(10));
     expect(site.try('sofia', approve(site.supplements[0]!))?.code).toBe('own_history');

@@ -1,6 +1,7 @@
 import { SummaryBuilder } from '../assets/summary';
 import { type Context, type Handler, requireReason, requireSignature } from '../changes/context';
 import { refuse } from '../changes/refusal';
+import { recountSupplements } from '../jobs/downtime';
 import { closeJob } from '../jobs/plan';
 import { releaseReservations } from '../parts/part-lines';
 import { findHistory } from './detail';
@@ -35,6 +36,7 @@ export const decideHistory: Handler<'workHistory.update'> = (
 
   if (status === 'rejected') {
     records.put('workHistory', { ...decided, rejectReason: reason });
+    if (history.supplements) recountSupplements(context, history.supplements);
     if (job)
       records.put('workOrder', {
         ...job,

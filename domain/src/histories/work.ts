@@ -48,12 +48,14 @@ export const fromJob = (
   description: job.description,
 });
 
+export const openSupplementOf = ({ records }: Context, rootId: string, userId: string): WorkHistory | undefined =>
+  records.list('workHistory', 'group', rootId).find((one) => one.status !== 'approved' && isOwnHistory(one, userId));
+
 /** The person's supplement to closed work: the one that still awaits approval, or else a new one. */
 export function supplementTo(context: Context, closed: Work, userId: string): Work {
   const { records, at } = context;
   const { rootId } = closed;
-  const supplements = records.list('workHistory', 'group', rootId);
-  const unapproved = supplements.find((other) => other.status !== 'approved' && isOwnHistory(other, userId));
+  const unapproved = openSupplementOf(context, rootId, userId);
   if (unapproved) return { id: unapproved.id, rootId, history: unapproved };
 
   const { type, workOrderId, number, requestId, assetId, description } = closed.job

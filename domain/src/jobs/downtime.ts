@@ -1,5 +1,5 @@
 import type { Context } from '../changes/context';
-import { findWork, type Work } from '../histories/work';
+import { findWork, noteProgress, type Work } from '../histories/work';
 import { compareText } from '../values/instant';
 import type { DowntimeEntries } from './records';
 
@@ -33,4 +33,15 @@ export function enterDowntime(context: Context, work: Work, minutes: number): vo
     downtimeMinutes: Math.max(0, standing - counted),
     downtimeEntries,
   });
+}
+
+/** What a rejected supplement counted falls to those that were worked out against it. */
+export function recountSupplements(context: Context, rootId: string): void {
+  for (const history of context.records.list('workHistory', 'group', rootId)) {
+    const standing = history.downtimeEntries?.at(-1)?.minutes ?? 0;
+    const beyond = standing - downtimeCountedBeside(context, findWork(context, history.id));
+    if (history.status !== 'pending_approval' || beyond <= history.downtimeMinutes) continue;
+    context.records.put('workHistory', { ...history, downtimeMinutes: beyond });
+    noteProgress(context, history.id);
+  }
 }

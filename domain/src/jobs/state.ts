@@ -5,6 +5,10 @@ import type { Task, WorkOrder } from './records';
 export const isOutstanding = ({ status }: Pick<WorkOrder, 'status'>): boolean =>
   status === 'open' || status === 'in_progress';
 
+/** On this person's list of work. */
+export const isOutstandingFor = (job: WorkOrder, userId: string): boolean =>
+  isOutstanding(job) && job.assigneeIds.includes(userId);
+
 /** Not yet approved or cancelled. A completed job still takes the rest of its crew's signatures. */
 export const takesSignatures = (job: Pick<WorkOrder, 'status'>): boolean =>
   isOutstanding(job) || job.status === 'completed';

@@ -7,7 +7,7 @@ import {
   requireSignature,
 } from '../changes/context';
 import { refuse } from '../changes/refusal';
-import { findWork, isClosed, recordOn } from '../histories/work';
+import { findWork, isClosed, openSupplementOf, recordOn } from '../histories/work';
 import { cancelJob } from './cancel';
 import { downtimeCountedBeside, enterDowntime } from './downtime';
 import { withPlan } from './plan';
@@ -29,7 +29,8 @@ function replan(context: Context, update: Update): void {
 
 function updateDowntime(context: Context, jobId: string, minutes: number): void {
   const work = findWork(context, jobId);
-  if (isClosed(work) && minutes <= downtimeCountedBeside(context, work)) return;
+  const addsNothing = isClosed(work) && minutes <= downtimeCountedBeside(context, work);
+  if (addsNothing && !openSupplementOf(context, work.rootId, context.user.id)) return;
   recordOn(context, jobId, (open) => enterDowntime(context, open, minutes));
 }
 
