@@ -177,25 +177,25 @@ test('a long history scrolls to its end row by row, and lets go of what is far a
   const { page } = await phone('erin', { path: '/asset/pump' });
   await expect(page.getByText('1,200 histories')).toBeVisible();
 
-  const seen = await page.getByTestId('asset-open-work').evaluate(async (inList) => {
+  const skipped = await page.getByTestId('asset-open-work').evaluate(async (inList) => {
     let list = inList;
     while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
     const { top, bottom, height } = list.getBoundingClientRect();
     const numbers = new Set<number>();
     while (!numbers.has(1200)) {
       await new Promise(requestAnimationFrame);
-      let drawnTo = list.querySelector('[data-testid=timeline-entry]') ? -Infinity : Infinity;
+      let isFull = numbers.size === 0;
       for (const words of list.querySelectorAll('[data-testid=timeline-entry] [dir]')) {
         const [, number] = /^Repair (\d+)$/.exec(words.textContent!) ?? [];
         const box = words.getBoundingClientRect();
-        drawnTo = Math.max(drawnTo, box.bottom);
+        isFull ||= Math.abs(box.bottom - bottom) < 100;
         if (number && box.bottom > top && box.top < bottom) numbers.add(Number(number));
       }
-      if (drawnTo > bottom) list.scrollTop += height * 0.8;
+      if (isFull) list.scrollTop += height * 0.7;
     }
-    return numbers.size;
+    return Array.from({ length: 1200 }, (_, index) => index + 1).filter((number) => !numbers.has(number));
   });
-  expect(seen).toBe(1200);
+  expect(skipped).toEqual([]);
 
   await page.getByRole('button', { name: 'Back to the newest work' }).click();
   await expect(rows(page).getByText('Repair 1', { exact: true })).toBeVisible();

@@ -87,6 +87,18 @@ test('acceptance check 1: Complete names the missing mandatory task, and scrolls
   await expect(page).toHaveURL(/job\/long\/confirm$/);
 });
 
+test('a very long list of tasks unfolds ahead of the ticks, or all at once', async ({ phone, server }) => {
+  const steps = Array.from({ length: 60 }, (_, index) => ({ text: `Step ${index + 1}.`, mandatory: false }));
+  await server.write('riv', job('long', 'WO-2000', {}, steps));
+  const { page } = await phone('erin', { path: '/job/long', signing: 'none' });
+  const screen = new JobScreen(page);
+  await expect(page.getByRole('checkbox')).toHaveCount(20);
+  await screen.tick('Step 20.');
+  await expect(page.getByRole('checkbox')).toHaveCount(40);
+  await page.getByRole('button', { name: 'Show all 60 tasks' }).click();
+  await screen.tick('Step 60.');
+});
+
 test('acceptance check 4: an issue beyond what is available is refused', async ({ phone, server }) => {
   await server.push('erin', directHistory({ id: 'later', partLines: [sealLine('reserve')] }));
   const erin = await phone('erin', { path: '/job/job1' });

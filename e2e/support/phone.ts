@@ -93,7 +93,11 @@ export class Phone {
   async airplaneMode(on = true) {
     if (on)
       await this.page.locator('html[data-offline-ready]').waitFor({ state: 'attached', timeout: 60_000 });
-    await this.page.context().setOffline(on);
+    // Chromium's own switch now and then lets a request through just after a page has loaded.
+    const context = this.page.context();
+    if (on) await context.route('**/api/**', (route) => route.abort('internetdisconnected'));
+    else await context.unroute('**/api/**');
+    await context.setOffline(on);
   }
 
   async restart() {

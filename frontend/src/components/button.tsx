@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, spacing, tones } from '@/src/theme/tokens';
@@ -26,7 +26,7 @@ const inks: Record<ButtonVariant, { color: string; ripple: string }> = {
   danger: { color: colors.red, ripple: tones.red.tint },
 };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -62,7 +62,7 @@ export function Button({
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -11,7 +11,6 @@ interface IconButtonProps {
   tone?: Tone;
   plain?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({
@@ -21,7 +20,6 @@ export function IconButton({
   tone,
   plain = false,
   disabled,
-  testID,
 }: IconButtonProps): ReactElement {
   const restingColor = plain ? colors.muted : colors.text;
   return (
@@ -30,7 +28,6 @@ export function IconButton({
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.button, !plain && styles.disc]}
-      testID={testID}
     >
       <Icon name={icon} size={22} color={tone ? tones[tone].color : restingColor} />
     </Touchable>

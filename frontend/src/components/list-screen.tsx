@@ -7,7 +7,7 @@ import { SearchField, type SearchFieldProps } from './search-field';
 export interface ListScreenProps<Item>
   extends
     ListProps<Item>,
-    Pick<ScreenProps, 'subtitle' | 'action' | 'back' | 'onBack' | 'pinned' | 'footer' | 'testID'> {
+    Pick<ScreenProps, 'subtitle' | 'action' | 'back' | 'pinned' | 'footer' | 'testID'> {
   title: string;
   /** How many there are before any search or filter. */
   total?: number;
@@ -20,7 +20,6 @@ export function ListScreen<Item>({
   subtitle,
   action,
   back,
-  onBack,
   pinned,
   footer,
   testID,
@@ -32,11 +31,7 @@ export function ListScreen<Item>({
   const { t } = useTranslation();
   const count = total === undefined ? undefined : t('shownOfTotal', { shown: list.items.length, total });
   return (
-    <Screen
-      {...{ title, action, back, onBack, pinned, footer, testID }}
-      subtitle={subtitle ?? count}
-      scroll={false}
-    >
+    <Screen {...{ title, action, back, pinned, footer, testID }} subtitle={subtitle ?? count} scroll={false}>
       {search && <SearchField {...search} />}
       {filters}
       <List {...list} />

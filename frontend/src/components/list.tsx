@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement, type ReactNode, type Ref } fr
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { useDrawnCount } from '@/src/hooks/use-drawn-count';
 import { colors, spacing } from '@/src/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { ErrorState } from './error-state';
@@ -40,6 +41,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
   // A browser gives a covered screen no size. FlashList would measure that, and lose its place.
   const hidden = !useIsFocused() && Platform.OS === 'web';
+  // The rows beyond the screen's edge wait until those on it have been painted.
+  const painted = useDrawnCount(1, 0, 1) > 0;
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
@@ -58,7 +61,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
         <FlashList
           ref={listRef}
           data={items}
-          drawDistance={drawDistance}
+          drawDistance={painted ? drawDistance : 0}
+          overrideProps={firstBatch}
           keyExtractor={keyOf}
           getItemType={itemType}
           extraData={extraData}
@@ -92,6 +96,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     </View>
   );
 }
+
+/** Each batch of the first screenful costs a layout, and FlashList would take them two at a time. */
+const firstBatch = { initialDrawBatchSize: 6 };
 
 /** What follows the rows: why there are none, or why there are no more yet. */
 function ListStatus<Item>({

@@ -13,7 +13,6 @@ export interface ScreenHeaderProps {
   action?: ReactNode;
   /** Without a back button the title is set large, as on a tab. */
   back?: boolean;
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
@@ -21,14 +20,13 @@ export function ScreenHeader({
   subtitle,
   action,
   back = true,
-  onBack = goBack,
   compact,
 }: ScreenHeaderProps & { compact: boolean }): ReactElement {
   const { t } = useTranslation();
   const inPane = useInDetailPane();
   return (
     <View style={[styles.header, compact && styles.tight]}>
-      {back && !inPane && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
+      {back && !inPane && <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />}
       <View style={styles.words}>
         {title ? (
           <Text

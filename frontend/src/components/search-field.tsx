@@ -10,17 +10,10 @@ export interface SearchFieldProps {
   onChange: (value: string) => void;
   placeholder: string;
   trailing?: ReactNode;
-  autoFocus?: boolean;
 }
 
 /** Shows each key at once, and lets the screen follow as it can. */
-export function SearchField({
-  value,
-  onChange,
-  placeholder,
-  trailing,
-  autoFocus,
-}: SearchFieldProps): ReactElement {
+export function SearchField({ value, onChange, placeholder, trailing }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useOptimistic(value);
   const type = (text: string): void =>
@@ -35,7 +28,6 @@ export function SearchField({
       placeholder={placeholder}
       value={typed}
       onChangeText={type}
-      autoFocus={autoFocus}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

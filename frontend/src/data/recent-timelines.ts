@@ -4,7 +4,7 @@ import {
   compareText,
   dayMs,
   type Instant,
-  isOutstanding,
+  isOutstandingFor,
   toInstant,
 } from '@millwright/domain';
 import { decode, encode } from '../sync/stored-values';
@@ -71,9 +71,7 @@ export class RecentTimelines {
     const { engine, userId } = this.account;
     const role = engine.records.get('user', userId)?.role;
     const jobs = role && can(role, 'maintain') ? engine.records.all('workOrder') : [];
-    return new Set(
-      jobs.filter((job) => isOutstanding(job) && job.assigneeIds.includes(userId)).map((job) => job.assetId),
-    );
+    return new Set(jobs.filter((job) => isOutstandingFor(job, userId)).map((job) => job.assetId));
   }
 
   private async index(): Promise<Index> {

@@ -107,8 +107,6 @@ export const startSession = (): Promise<void> => resume(false);
 
 export const takeOver = (): Promise<void> => resume(true);
 
-export const dismissNotice = (): void => setState({ notice: undefined });
-
 /** Resolves when the first records are here, or when it is clear that they must wait for a signal. */
 function firstRecords({ engine, signal }: Account): Promise<void> {
   return new Promise((resolve) => {

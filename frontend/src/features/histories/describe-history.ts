@@ -1,6 +1,6 @@
 import { isRepair, type Confirmation, type HistoryDetail, type WorkHistory } from '@millwright/domain';
 import type { IconName } from '@/src/components/icon';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import type { Tone } from '@/src/theme/tokens';
 import type { Wording } from './use-wording';
 

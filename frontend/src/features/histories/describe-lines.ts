@@ -1,5 +1,5 @@
 import { costOf, isLong, type PartLine, type Task, type TimeEntry } from '@millwright/domain';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import type { Wording } from './use-wording';
 
 interface TimeWords {

@@ -1,17 +1,13 @@
-import { can, type User } from '@millwright/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { ChipGroup } from '@/src/components/chip-group';
-import { IconButton } from '@/src/components/icon-button';
-import { PickerSheet } from '@/src/components/picker-sheet';
-import { SelectField } from '@/src/components/select-field';
 import { Sheet } from '@/src/components/sheet';
 import { useMe } from '@/src/data/use-me';
-import { useAll } from '@/src/data/use-records';
 import { DateTimeInput } from '@/src/device/date-time-input';
 import { AssetField } from '@/src/features/assets/asset-field';
 import { anyAsset } from '@/src/features/assets/asset-picker';
+import { EngineerField } from './engineer-field';
 import type { HistoryFilter } from './merge-histories';
 
 export interface FilterProps {
@@ -71,49 +67,5 @@ export function HistoryFilterSheet({
       />
       <Button variant="text" label={t('filter.clear')} onPress={() => onChange({})} />
     </Sheet>
-  );
-}
-
-interface EngineerFieldProps {
-  value: string | undefined;
-  onChange: (userId: string | undefined) => void;
-}
-
-const nameOf = ({ name }: User): string => name;
-
-function EngineerField({ value, onChange }: EngineerFieldProps): ReactElement {
-  const { t } = useTranslation(['histories', 'common']);
-  const [open, setOpen] = useState(false);
-  const people = useAll('user')
-    .filter(({ role }) => can(role, 'maintain'))
-    .sort((a, b) => a.name.localeCompare(b.name));
-  const chosen = people.find(({ id }) => id === value);
-  const clear = t('filter.remove', { name: chosen?.name ?? '' });
-  return (
-    <>
-      <SelectField
-        label={t('filter.engineer')}
-        value={chosen?.name}
-        placeholder={t('filter.anyone')}
-        onPress={() => setOpen(true)}
-        trailing={
-          chosen && <IconButton plain icon="close" label={clear} onPress={() => onChange(undefined)} />
-        }
-      />
-      <PickerSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('filter.engineer')}
-        items={people}
-        keyOf={({ id }) => id}
-        describe={({ name, role }) => ({ title: name, subtitle: t(`common:role.${role}`), icon: 'person' })}
-        searchText={nameOf}
-        selectedKey={value}
-        onPick={({ id }) => {
-          onChange(id);
-          setOpen(false);
-        }}
-      />
-    </>
   );
 }

@@ -8,7 +8,7 @@ import { Icon } from '@/src/components/icon';
 import { Row } from '@/src/components/row';
 import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { AttachmentList } from '@/src/features/attachments/attachment-list';
 import { colors, spacing } from '@/src/theme/tokens';
 import { describePart, describeTime, taskNotes } from './describe-lines';

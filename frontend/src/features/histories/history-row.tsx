@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/src/components/row';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useRecord } from '@/src/data/use-records';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { historyName } from './describe-history';
 import { useHistoryLook } from './use-history-look';
 import { useWording } from './use-wording';

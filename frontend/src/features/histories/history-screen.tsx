@@ -22,7 +22,7 @@ import { useHistoryDetail } from '@/src/data/use-history-detail';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { ReservedParts } from '@/src/features/direct-history/reserved-parts';
 import { AttentionNotice } from '@/src/features/sync/attention-notice';
 import { DeliveryPill } from '@/src/features/sync/delivery-pill';

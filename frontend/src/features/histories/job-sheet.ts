@@ -1,6 +1,6 @@
 import { assetLabel, type HistoryDetail, type Site } from '@millwright/domain';
 import type { Pill } from '@/src/components/status-pill';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import type { PdfBlock, PdfPage } from '@/src/features/pdf/pdf-page';
 import {
   flagSentences,

@@ -1,5 +1,5 @@
 import type { HistoryDetail } from '@millwright/domain';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { isPhoto, type AttachedFile } from '@/src/features/attachments/attached-file';
 import type { Wording } from './use-wording';
 

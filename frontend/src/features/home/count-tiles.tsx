@@ -1,4 +1,4 @@
-import { can, isOutstanding, isOverdue, isOwnHistory, type Instant } from '@millwright/domain';
+import { can, isOutstandingFor, isOverdue, isOwnHistory, type Instant } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ function OpenJobsTile({ now }: { now: Instant }): ReactElement {
   const { t } = useTranslation('home');
   const { user } = useMe();
   const ready = useReady('workOrder');
-  const jobs = useAll('workOrder').filter((job) => isOutstanding(job) && job.assigneeIds.includes(user.id));
+  const jobs = useAll('workOrder').filter((job) => isOutstandingFor(job, user.id));
   const overdue = jobs.filter((job) => isOverdue(job, now)).length;
   return (
     <FigureTile

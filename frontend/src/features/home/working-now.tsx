@@ -6,7 +6,7 @@ import { Row } from '@/src/components/row';
 import { Section } from '@/src/components/section';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { TimerDigits } from '@/src/features/work/timer-digits';
 
 /** The user's running timer, which is on a job or on a history that was sent back to them. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
+import { dotted } from '@/src/components/dotted';
 import { HeroCard } from '@/src/components/hero-card';
 import { Inline } from '@/src/components/inline';
 import { StatusPill } from '@/src/components/status-pill';
@@ -42,7 +43,7 @@ export function JobHero({ editor, job, asset }: JobHeroProps): ReactElement {
             </Text>
           </Inline>
         }
-        subtitle={asset && [assetLabel(asset), asset.location].filter(Boolean).join(' · ')}
+        subtitle={asset && dotted([assetLabel(asset), asset.location])}
         link={{ label: t('relatedWork'), onPress: () => router.push(`/asset/${job.assetId}`) }}
       >
         {isOutstanding(job) && !job.assigneeIds.includes(user.id) && (

@@ -1,6 +1,7 @@
 import { assetLabel, isReturned, type WorkOrder } from '@millwright/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/src/components/dotted';
 import { Row } from '@/src/components/row';
 import { useFormat } from '@/src/data/use-format';
 import { useList, useRecord } from '@/src/data/use-records';
@@ -28,7 +29,7 @@ export const JobRow = memo(function JobRow({ job, onPress, selected, subtitle }:
       icon={jobIcon(job)}
       tone={pill.tone}
       title={job.description}
-      subtitle={subtitle ?? [jobNumber(job), asset && assetLabel(asset)].filter(Boolean).join(' · ')}
+      subtitle={subtitle ?? dotted([jobNumber(job), asset && assetLabel(asset)])}
       pill={pill}
       note={isReturned(job) ? `${due.words} · ${job.rejectReason}` : due.words}
       noteTone={due.tone}

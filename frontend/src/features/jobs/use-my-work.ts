@@ -1,4 +1,10 @@
-import { awaitsAuthor, byUrgency, isOutstanding, type WorkHistory, type WorkOrder } from '@millwright/domain';
+import {
+  awaitsAuthor,
+  byUrgency,
+  isOutstandingFor,
+  type WorkHistory,
+  type WorkOrder,
+} from '@millwright/domain';
 import { useCallback, useMemo } from 'react';
 import { useEngine } from '@/src/data/use-engine';
 import { useMe } from '@/src/data/use-me';
@@ -22,7 +28,7 @@ export function useMyWork(query: string, filter: WorkFilter): { total: number; s
   const all = useMemo<MyWork[]>(
     () => [
       ...histories.filter((history) => history.status === 'rejected' && awaitsAuthor(history, user.id)),
-      ...jobs.filter((job) => isOutstanding(job) && job.assigneeIds.includes(user.id)).sort(byUrgency(now)),
+      ...jobs.filter((job) => isOutstandingFor(job, user.id)).sort(byUrgency(now)),
     ],
     [jobs, histories, user.id, now],
   );

@@ -9,7 +9,7 @@ import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useAll, useReady, useRecord } from '@/src/data/use-records';
 import { byPriorityThenAge } from '@/src/features/assets/detail/open-work-order';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { jobNumber } from '@/src/features/jobs/job-look';
 import { JobRow } from '@/src/features/jobs/job-row';
 import { RequestRow } from '@/src/features/requests/request-row';

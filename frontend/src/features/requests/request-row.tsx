@@ -6,7 +6,7 @@ import { Row } from '@/src/components/row';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useFormat } from '@/src/data/use-format';
 import { useRecord } from '@/src/data/use-records';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { requestPill } from './request-look';
 
 interface RequestRowProps {

@@ -7,7 +7,7 @@ import { Text } from '@/src/components/text';
 import { TimelineRow } from '@/src/components/timeline-row';
 import { useFormat } from '@/src/data/use-format';
 import { useList, useRecord } from '@/src/data/use-records';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { DeliveryPill } from '@/src/features/sync/delivery-pill';
 
 const mostShown = 20;

@@ -7,7 +7,7 @@ import {
   type RecordReader,
 } from '@millwright/domain';
 import type { Format } from '@/src/data/format';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { i18n } from '@/src/i18n';
 import type { sync } from '@/src/i18n/en/sync';
 import type { PendingChange } from '@/src/sync/pending-change';

@@ -6,7 +6,7 @@ import { Row } from '@/src/components/row';
 import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
-import { dotted } from '@/src/features/assets/dotted';
+import { dotted } from '@/src/components/dotted';
 import { addPartLine, removePartLine } from './part-intents';
 import type { WorkSectionProps } from './section-props';
 import { submitTap } from './submit-tap';

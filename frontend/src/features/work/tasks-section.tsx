@@ -1,5 +1,5 @@
 import { inPosition, missingTasks, type Task } from '@millwright/domain';
-import { memo, useCallback, useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { Card } from '@/src/components/card';
@@ -26,6 +26,9 @@ interface TasksSectionProps extends WorkSectionProps {
 }
 
 const screenful = 5;
+/** A very long list shows this many beyond its last tick, which keeps the job's parts and time within reach. */
+const tasksAhead = 20;
+const longestUnfolded = 40;
 
 export const TasksSection = memo(function TasksSection(props: TasksSectionProps): ReactElement | null {
   const { editor, readOnly = false, step, showMissing = false, firstMissingRef } = props;
@@ -40,8 +43,11 @@ export const TasksSection = memo(function TasksSection(props: TasksSectionProps)
     'task',
   );
   const firstMissing = showMissing ? missingTasks(tasks)[0] : undefined;
+  const [unfolded, setUnfolded] = useState(false);
+  const folds = !unfolded && tasks.length > longestUnfolded;
+  const reach = folds ? tasks.findLastIndex((task) => task.done) + 1 + tasksAhead : tasks.length;
   const drawn = Math.max(
-    useDrawnCount(tasks.length, screenful),
+    useDrawnCount(Math.min(reach, tasks.length), screenful),
     firstMissing ? tasks.indexOf(firstMissing) + 1 : 0,
   );
 
@@ -95,6 +101,14 @@ export const TasksSection = memo(function TasksSection(props: TasksSectionProps)
             />
           );
         })}
+        {folds && drawn < tasks.length && (
+          <Touchable onPress={() => setUnfolded(true)} style={[styles.add, styles.divided]}>
+            <Icon name="chevron-down" size={22} color={colors.green} />
+            <Text variant="label" tone="green">
+              {t('tasks.showAll', { total: tasks.length })}
+            </Text>
+          </Touchable>
+        )}
         {!readOnly && (
           <Touchable onPress={() => openSheet({})} style={[styles.add, tasks.length > 0 && styles.divided]}>
             <Icon name="add" size={22} color={colors.green} />

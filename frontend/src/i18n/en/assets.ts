@@ -162,8 +162,6 @@ export const assets = {
       request: 'Requests',
       reading: 'Readings',
     },
-    engineer: 'Engineer',
-    anyone: 'Anyone',
     from: 'From',
     to: 'To',
     fromDay: 'From {{day}}',

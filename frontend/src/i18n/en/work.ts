@@ -14,6 +14,7 @@ export const work = {
   },
   tasks: {
     title: 'Tasks',
+    showAll: 'Show all {{total}} tasks',
     progress: '{{done}} of {{total}}',
     mandatory: 'Mandatory',
     optional: 'Optional',

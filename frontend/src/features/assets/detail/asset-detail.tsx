@@ -5,7 +5,7 @@ import { IconButton } from '@/src/components/icon-button';
 import { Screen } from '@/src/components/screen';
 import { useMe } from '@/src/data/use-me';
 import { useReady } from '@/src/data/use-records';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { HistoryList, type HistoryListHandle } from '../timeline/history-list';
 import { useHistoryFilter } from '../timeline/use-history-filter';
 import { AssetActions } from './asset-actions';

@@ -1,6 +1,6 @@
 import { type AssetFigures, compare } from '@millwright/domain';
 import { i18n } from '@/src/i18n';
-import type { Format } from '../timeline/describe-entry';
+import type { Format } from '@/src/data/format';
 
 const t = i18n.getFixedT(null, 'assets');
 const dayMinutes = 24 * 60;

@@ -8,7 +8,7 @@ import { Row } from '@/src/components/row';
 import { Section } from '@/src/components/section';
 import { useFormat } from '@/src/data/use-format';
 import { FixButton } from '../fix-button';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { causeAndAction } from '../timeline/describe-entry';
 
 interface LastFixProps {

@@ -13,7 +13,7 @@ import { jobNumber } from '@/src/features/jobs/job-look';
 import { JobRow } from '@/src/features/jobs/job-row';
 import { isOpenRequest } from '@/src/features/requests/request-look';
 import { RequestRow } from '@/src/features/requests/request-row';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { byPriorityThenAge, mineThenOverdue } from './open-work-order';
 
 const jobsAtFirst = 3;

@@ -6,7 +6,7 @@ import { useMe } from '@/src/data/use-me';
 import type { PdfBlock, PdfPage } from '@/src/features/pdf/pdf-page';
 import { useSharePdf } from '@/src/features/pdf/use-share-pdf';
 import { assetPill } from '../asset-status';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { costOfEntry, describeEntry } from '../timeline/describe-entry';
 import { filterLabels } from '../timeline/filter-labels';
 import { isHistory, mergeTimeline, type ServerRun } from '../timeline/merge-timeline';

@@ -9,7 +9,7 @@ import { useMe } from '@/src/data/use-me';
 import { useRecord, useSelect } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
 import { useWhen } from '@/src/features/work/use-when';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 
 const assetWorkedOn = (records: MemoryRecords, { parentId }: Timer): string | undefined =>
   (records.get('workOrder', parentId) ?? records.get('workHistory', parentId))?.assetId;

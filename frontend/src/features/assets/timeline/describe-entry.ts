@@ -1,14 +1,12 @@
 import { compare, foldText, isRepair, type TimelineEntry } from '@millwright/domain';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/src/components/icon';
-import type { useFormat } from '@/src/data/use-format';
+import type { Format } from '@/src/data/format';
 import { failedChecks } from '@/src/features/inspections/failed-checks';
 import { i18n } from '@/src/i18n';
 import type { Tone } from '@/src/theme/tokens';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { isHistory, type HistoryEntry } from './merge-timeline';
-
-export type Format = ReturnType<typeof useFormat>;
 
 export interface EntryWords {
   icon: IconName;

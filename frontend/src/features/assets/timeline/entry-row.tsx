@@ -18,7 +18,7 @@ import { requestPill } from '@/src/features/requests/request-look';
 import { DeliveryPill } from '@/src/features/sync/delivery-pill';
 import { sizes, spacing } from '@/src/theme/tokens';
 import { FixButton } from '../fix-button';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { costOfEntry, describeEntry, screenOfEntry } from './describe-entry';
 import { isHistory } from './merge-timeline';
 import type { Thread } from './timeline-items';

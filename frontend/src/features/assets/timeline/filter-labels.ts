@@ -1,6 +1,6 @@
 import { type MemoryRecords, startOfSiteDay, type TimelineFilter } from '@millwright/domain';
 import { i18n } from '@/src/i18n';
-import type { Format } from './describe-entry';
+import type { Format } from '@/src/data/format';
 
 export interface FilterLabel {
   field: keyof TimelineFilter;

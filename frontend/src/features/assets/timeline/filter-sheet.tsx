@@ -1,15 +1,12 @@
-import { can, compareText, type TimelineFilter } from '@millwright/domain';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { TimelineFilter } from '@millwright/domain';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { ChipGroup } from '@/src/components/chip-group';
-import { IconButton } from '@/src/components/icon-button';
-import { PickerSheet } from '@/src/components/picker-sheet';
-import { SelectField } from '@/src/components/select-field';
 import { Sheet } from '@/src/components/sheet';
 import { useMe } from '@/src/data/use-me';
-import { useAll } from '@/src/data/use-records';
 import { DateTimeInput } from '@/src/device/date-time-input';
+import { EngineerField } from '@/src/features/histories/engineer-field';
 
 const kinds = ['job', 'direct', 'inspection', 'request', 'reading'] as const;
 
@@ -24,12 +21,6 @@ interface FilterSheetProps {
 export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSheetProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
   const { timeZone } = useMe().site;
-  const users = useAll('user');
-  const engineers = useMemo(
-    () => users.filter(({ role }) => can(role, 'maintain')).sort((a, b) => compareText(a.name, b.name)),
-    [users],
-  );
-  const [choosingEngineer, setChoosingEngineer] = useState(false);
   const { from, to, engineerId } = filter;
 
   return (
@@ -50,22 +41,7 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
         value={filter.kind}
         onChange={(kind) => onChange({ kind })}
       />
-      <SelectField
-        label={t('filter.engineer')}
-        value={engineers.find(({ id }) => id === engineerId)?.name}
-        placeholder={t('filter.anyone')}
-        onPress={() => setChoosingEngineer(true)}
-        trailing={
-          engineerId && (
-            <IconButton
-              plain
-              icon="close"
-              label={t('history.remove', { filter: t('filter.engineer') })}
-              onPress={() => onChange({ engineerId: undefined })}
-            />
-          )
-        }
-      />
+      <EngineerField value={engineerId} onChange={(id) => onChange({ engineerId: id })} />
       <DateTimeInput
         clearable
         mode="date"
@@ -82,19 +58,6 @@ export function FilterSheet({ filter, onChange, onClose, scopeChoice }: FilterSh
         onChange={(day) => onChange({ to: day })}
         timeZone={timeZone}
         error={from && to && to < from ? t('filter.backwards') : undefined}
-      />
-      <PickerSheet
-        open={choosingEngineer}
-        onClose={() => setChoosingEngineer(false)}
-        title={t('filter.engineer')}
-        items={engineers}
-        keyOf={({ id }) => id}
-        describe={({ name }) => ({ title: name, icon: 'person' })}
-        selectedKey={engineerId}
-        onPick={({ id }) => {
-          onChange({ engineerId: id });
-          setChoosingEngineer(false);
-        }}
       />
     </Sheet>
   );

@@ -7,7 +7,7 @@ import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useMe } from '@/src/data/use-me';
 import { useWhen } from '@/src/features/work/use-when';
-import { dotted } from '../dotted';
+import { dotted } from '@/src/components/dotted';
 import { filterLabels, isFiltered } from './filter-labels';
 import { FilterSheet } from './filter-sheet';
 import { HistorySearch } from './history-search';

@@ -1,6 +1,14 @@
 import { can } from '@millwright/domain';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useMemo, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/src/components/button';
@@ -42,7 +50,14 @@ const keyOf = ({ key }: TimelineItem): string => key;
 const typeOf = ({ type }: TimelineItem): string => type;
 
 /** An asset's history, which scrolls as one with the overview above it. */
-export function HistoryList({ view, search, total, overview, scopeChoice, ref }: HistoryListProps): ReactElement {
+export function HistoryList({
+  view,
+  search,
+  total,
+  overview,
+  scopeChoice,
+  ref,
+}: HistoryListProps): ReactElement {
   const { t } = useTranslation('assets');
   const { user, site } = useMe();
   const engine = useEngine();
@@ -105,7 +120,9 @@ export function HistoryList({ view, search, total, overview, scopeChoice, ref }:
             {overview}
           </View>
           {settled && heading}
-          {skipsNewer && <Button variant="outline" icon="arrow-up" label={t('history.showNewer')} onPress={restart} />}
+          {skipsNewer && (
+            <Button variant="outline" icon="arrow-up" label={t('history.showNewer')} onPress={restart} />
+          )}
         </>
       }
       listFooter={
@@ -120,7 +137,8 @@ export function HistoryList({ view, search, total, overview, scopeChoice, ref }:
           )}
         </View>
       }
-      onEndReached={timeline.loadMore}
+      // A list that has not been given its rows yet is always at its end.
+      onEndReached={settled ? timeline.loadMore : undefined}
       onRefresh={() => Promise.all([engine.syncNow(), timeline.retry()])}
     />
   );

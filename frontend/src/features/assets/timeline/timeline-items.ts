@@ -14,7 +14,7 @@ export type TimelineItem = { key: string } & (
 );
 
 /** Folds each request into the history of its job, where that history is among the entries. */
-export function threadsOf(entries: readonly TimelineEntry[]): Thread[] {
+function threadsOf(entries: readonly TimelineEntry[]): Thread[] {
   const requests = new Map<string, WorkRequest>();
   const answered = new Set<string>();
   for (const entry of entries) {
