@@ -46,10 +46,8 @@ export const TasksSection = memo(function TasksSection(props: TasksSectionProps)
   const [unfolded, setUnfolded] = useState(false);
   const folds = !unfolded && tasks.length > longestUnfolded;
   const reach = folds ? tasks.findLastIndex((task) => task.done) + 1 + tasksAhead : tasks.length;
-  const drawn = Math.max(
-    useDrawnCount(Math.min(reach, tasks.length), screenful),
-    firstMissing ? tasks.indexOf(firstMissing) + 1 : 0,
-  );
+  const atOnce = Math.max(screenful, firstMissing ? tasks.indexOf(firstMissing) + 1 : 0);
+  const drawn = useDrawnCount(Math.min(reach, tasks.length), atOnce, screenful);
 
   const toggle = useCallback(
     ({ id, done }: Task) =>
