@@ -87,12 +87,28 @@ test('acceptance check 1: Complete names the missing mandatory task, and scrolls
   await expect(page).toHaveURL(/job\/long\/confirm$/);
 });
 
-test('a very long list of tasks unfolds ahead of the ticks, or all at once', async ({ phone, server }) => {
+test('a finger’s tap presses once and its swipe not at all, and a very long list of tasks unfolds', async ({
+  phone,
+  server,
+}) => {
   const steps = Array.from({ length: 60 }, (_, index) => ({ text: `Step ${index + 1}.`, mandatory: false }));
   await server.write('riv', job('long', 'WO-2000', {}, steps));
-  const { page } = await phone('erin', { path: '/job/long', signing: 'none' });
+  const erin = await phone('erin', { path: '/work', signing: 'none' });
+  const { page } = erin;
   const screen = new JobScreen(page);
+  const clicks = await page.evaluateHandle(() => {
+    const heard = { count: 0 };
+    addEventListener('click', () => heard.count++, true);
+    return heard;
+  });
+  await page.getByRole('button', { name: 'WO-2000' }).tap();
   await expect(page.getByRole('checkbox')).toHaveCount(20);
+  await screen.task('Step 1.').tap();
+  await expect(screen.task('Step 1.')).toBeChecked();
+  await erin.swipeUp(screen.task('Step 2.'), 300);
+  await expect(screen.hero).not.toBeInViewport();
+  expect(await clicks.jsonValue()).toEqual({ count: 2 });
+
   await screen.tick('Step 20.');
   await expect(page.getByRole('checkbox')).toHaveCount(40);
   await page.getByRole('button', { name: 'Show all 60 tasks' }).click();

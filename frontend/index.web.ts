@@ -1,4 +1,5 @@
 import 'expo-router/entry';
+import './src/features/shell/quick-taps.web';
 import './src/features/shell/shared-chunk.web';
 
 // A browser fetches each route when it is needed. Naming these here puts them in the first script instead,

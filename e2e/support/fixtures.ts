@@ -69,6 +69,7 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
         const context = await browser.newContext({
           baseURL: url,
           viewport,
+          hasTouch: true,
           locale: 'en-GB',
           timezoneId: 'Europe/London',
         });

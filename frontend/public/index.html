@@ -29,6 +29,62 @@
         scrollbar-width: thin;
         scrollbar-color: #ffffff38 transparent;
       }
+      /* The bases of src/components/dom-props.ts. Within :where(), any of a component's own styles wins. */
+      :where(.box, .glyphs) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.glyphs) {
+        display: inline;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .clamped) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+      }
+      .touchable {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .touchable:active {
+        opacity: 0.6;
+      }
+      .touchable:disabled {
+        cursor: default;
+        opacity: 0.45;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #fff;
         outline-offset: -2px;

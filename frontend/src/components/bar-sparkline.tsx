@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, tones, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 
 interface BarSparklineProps {
   bars: readonly { value: number; tone?: Tone }[];
@@ -14,9 +15,9 @@ const stub = 3;
 export function BarSparkline({ bars, label }: BarSparklineProps): ReactElement {
   const peak = Math.max(...bars.map((bar) => bar.value));
   return (
-    <View accessible role="img" aria-label={label} style={styles.chart}>
+    <Box accessible role="img" aria-label={label} style={styles.chart}>
       {bars.map(({ value, tone = 'green' }, index) => (
-        <View
+        <Box
           key={index}
           style={[
             styles.bar,
@@ -27,7 +28,7 @@ export function BarSparkline({ bars, label }: BarSparklineProps): ReactElement {
           ]}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

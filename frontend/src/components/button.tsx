@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, spacing, tones } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -50,7 +51,7 @@ export const Button = memo(function Button({
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
       testID={testID}
     >
-      <View style={styles.content}>
+      <Box style={styles.content}>
         {busy ? (
           <ActivityIndicator aria-hidden size={20} color={color} />
         ) : (
@@ -59,7 +60,7 @@ export const Button = memo(function Button({
         <Text variant={variant === 'text' ? 'label' : 'strong'} style={[styles.label, { color }]}>
           {label}
         </Text>
-      </View>
+      </Box>
     </TouchableRipple>
   );
 });

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing, type Tone } from '@/src/theme/tokens';
 import { toneSurface } from '@/src/theme/tone-styles';
+import { Box } from './box';
 import { Touchable } from './touchable';
 
 interface CardProps {
@@ -17,13 +18,13 @@ interface CardProps {
 export function Card({ children, tone, onPress, flush, style, testID }: CardProps): ReactElement {
   const look = [styles.card, flush ? styles.flush : styles.padded, tone && toneSurface[tone], style];
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={[styles.target, look]} testID={testID}>
+    <Touchable onPress={onPress} style={[styles.target, look]} testID={testID}>
       {children}
     </Touchable>
   ) : (
-    <View style={look} testID={testID}>
+    <Box style={look} testID={testID}>
       {children}
-    </View>
+    </Box>
   );
 }
 

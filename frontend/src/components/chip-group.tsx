@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Chip, type ChipProps } from './chip';
 import { Columns } from './columns';
 import { Field } from './field';
@@ -38,10 +39,10 @@ export function ChipGroup<Value>({
     <Chip key={String(option)} {...chip} radio selected={option === value} onPress={() => onChange(option)} />
   ));
   const chips = (
-    <View role="radiogroup" aria-label={label} style={!even && [styles.chips, !scroll && styles.wrapped]}>
+    <Box role="radiogroup" aria-label={label} style={!even && [styles.chips, !scroll && styles.wrapped]}>
       {even ? <Columns minWidth={even}>{radios}</Columns> : radios}
       {children}
-    </View>
+    </Box>
   );
   return (
     <Field label={showLabel ? label : undefined} error={error}>

@@ -39,7 +39,7 @@ export function Chip({
     <Touchable
       {...semantics}
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.chip, selected && [toneSurface[tone], styles.selected]]}
       testID={testID}

@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFontScale } from '@/src/theme/font-scale';
 import { spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 
 interface ColumnsProps {
   children: ReactNode;
@@ -12,15 +13,15 @@ interface ColumnsProps {
 export function Columns({ children, minWidth = 136 }: ColumnsProps): ReactElement {
   const fontScale = useFontScale();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={[styles.column, { flexBasis: minWidth * fontScale }]}>
+          <Box key={child.key} style={[styles.column, { flexBasis: minWidth * fontScale }]}>
             {child}
-          </View>
+          </Box>
         ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { Text } from './text';
@@ -24,9 +25,9 @@ export function EmptyState({
   headsScreen = false,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <IconDisc icon={icon} tone={tone} size={64} />
-      <View role={tone === 'red' ? 'alert' : undefined} style={styles.words}>
+      <Box role={tone === 'red' ? 'alert' : undefined} style={styles.words}>
         <Text variant="heading" role={headsScreen ? 'heading' : undefined} style={styles.centred}>
           {title}
         </Text>
@@ -35,9 +36,9 @@ export function EmptyState({
             {message}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Card } from './card';
 import { Text } from './text';
 
@@ -27,7 +28,7 @@ export function FactCard({ facts, testID }: FactCardProps): ReactElement {
 
 function FactLine({ label, value, tone, testID }: Fact): ReactElement {
   return (
-    <View style={styles.line} testID={testID}>
+    <Box style={styles.line} testID={testID}>
       <Text tone="neutral" style={styles.text}>
         {label}
       </Text>
@@ -38,7 +39,7 @@ function FactLine({ label, value, tone, testID }: Fact): ReactElement {
       ) : (
         value
       )}
-    </View>
+    </Box>
   );
 }
 

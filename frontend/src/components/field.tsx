@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { colors, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -16,7 +17,7 @@ interface FieldProps {
 export function Field({ label, error, hint, children }: FieldProps): ReactElement {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {label ? (
         <Text variant="label" tone="neutral">
           {label}
@@ -24,15 +25,15 @@ export function Field({ label, error, hint, children }: FieldProps): ReactElemen
       ) : null}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="assertive" style={styles.error}>
+        <Box accessible role="alert" aria-live="assertive" style={styles.error}>
           <Icon name="alert-circle" size={18} color={colors.red} />
           <Text variant="caption" tone="red" style={styles.message}>
             {error}
           </Text>
-        </View>
+        </Box>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </View>
+    </Box>
   );
 }
 

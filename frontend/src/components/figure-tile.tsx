@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, tones, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Card } from './card';
 import { Text, type TextVariant } from './text';
 
@@ -32,12 +33,12 @@ export function FigureTile({
 }: FigureTileProps): ReactElement {
   return (
     <Card tone={tone} onPress={onPress} style={styles.tile} testID={testID}>
-      <View style={styles.head}>
-        {!narrow && <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />}
+      <Box style={styles.head}>
+        {!narrow && <Box style={[styles.dot, { backgroundColor: tones[tone].color }]} />}
         <Text variant="overline" tone={tone} style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
       {typeof value === 'string' || typeof value === 'number' ? (
         <Text variant={fittingVariant(String(value))} tone={tone === 'neutral' ? undefined : tone}>
           {value}

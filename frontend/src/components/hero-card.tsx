@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFontScale } from '@/src/theme/font-scale';
 import { colors, sizes, spacing, tones } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Inline } from './inline';
@@ -32,19 +33,19 @@ export function HeroCard({ title, pill, aside, subtitle, link, children }: HeroC
       ) : null}
       <Text variant="heading">{title}</Text>
       {subtitle || link ? (
-        <View style={styles.foot}>
+        <Box style={styles.foot}>
           <Text variant="caption" style={[styles.subtitle, { flexBasis }]}>
             {subtitle}
           </Text>
           {link && (
-            <Touchable onPress={() => link.onPress()} style={styles.link}>
+            <Touchable onPress={link.onPress} style={styles.link}>
               <Text variant="label" tone="green">
                 {link.label}
               </Text>
               <Icon name="chevron-forward" size={16} color={colors.green} />
             </Touchable>
           )}
-        </View>
+        </Box>
       ) : null}
       {children}
     </Card>

@@ -25,7 +25,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.button, !plain && styles.disc]}
     >

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, tones, type Tone } from '@/src/theme/tokens';
 import { toneSurface } from '@/src/theme/tone-styles';
+import { Box } from './box';
 import { Icon, type IconName } from './icon';
 
 interface IconDiscProps {
@@ -12,9 +13,9 @@ interface IconDiscProps {
 
 export function IconDisc({ icon, tone = 'green', size = sizes.disc }: IconDiscProps): ReactElement {
   return (
-    <View style={[styles.disc, toneSurface[tone], { width: size, height: size }]}>
+    <Box style={[styles.disc, toneSurface[tone], { width: size, height: size }]}>
       <Icon name={icon} size={size / 2} color={tones[tone].color} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { colors } from '@/src/theme/tokens';
+import { Glyphs } from './glyphs';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -24,9 +25,9 @@ interface IconProps {
  */
 export const Icon = memo(function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
   return (
-    <Text aria-hidden allowFontScaling={false} style={styleOf(size, color)}>
+    <Glyphs aria-hidden allowFontScaling={false} style={styleOf(size, color)}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </Glyphs>
   );
 });
 

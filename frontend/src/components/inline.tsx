@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 
 interface InlineProps {
   children: ReactNode;
@@ -10,7 +11,7 @@ interface InlineProps {
 
 /** A row that wraps when its children no longer fit. */
 export function Inline({ children, spread, style }: InlineProps): ReactElement {
-  return <View style={[styles.inline, spread && styles.spread, style]}>{children}</View>;
+  return <Box style={[styles.inline, spread && styles.spread, style]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { scaleText } from '@/src/theme/font-scale';
 import { colors, fontCeilings, radii, sizes, spacing, typeScale } from '@/src/theme/tokens';
+import { Box } from './box';
 
 export interface InputBoxProps extends TextInputProps {
   invalid?: boolean;
@@ -22,8 +23,8 @@ export function InputBox({
 }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[inputStyles.box, focused && styles.focused, invalid && !focused && inputStyles.invalid]}>
-      {leading ? <View style={styles.leading}>{leading}</View> : null}
+    <Box style={[inputStyles.box, focused && styles.focused, invalid && !focused && inputStyles.invalid]}>
+      {leading ? <Box style={styles.leading}>{leading}</Box> : null}
       <TextInput
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
@@ -41,7 +42,7 @@ export function InputBox({
         {...scaleText([styles.input, rest.multiline && styles.multiline, style], fontCeilings.content)}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }
 

@@ -3,9 +3,10 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import { useDrawnCount } from '@/src/hooks/use-drawn-count';
 import { colors, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { ErrorState } from './error-state';
 import { ListCell } from './list-cell';
@@ -50,13 +51,13 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
 
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      <Box style={{ paddingBottom: gap }}>{renderItem(item, index)}</Box>
     ),
     [renderItem, gap],
   );
 
   return (
-    <View style={styles.bleed}>
+    <Box style={styles.bleed}>
       <Freeze freeze={hidden}>
         <FlashList
           ref={listRef}
@@ -68,12 +69,12 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           extraData={extraData}
           renderItem={renderRow}
           CellRendererComponent={ListCell}
-          ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
+          ListHeaderComponent={listHeader ? <Box style={styles.header}>{listHeader}</Box> : null}
           ListFooterComponent={
-            <View style={styles.footer}>
+            <Box style={styles.footer}>
               <ListStatus {...props} />
               {listFooter}
-            </View>
+            </Box>
           }
           refreshControl={
             onRefresh && (
@@ -93,7 +94,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           contentContainerStyle={styles.gutter}
         />
       </Freeze>
-    </View>
+    </Box>
   );
 }
 

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <ActivityIndicator aria-label={t('loading')} size="large" color={colors.green} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/use-announcement';
 import { spacing, tones, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -41,13 +42,9 @@ export function Notice({
   useAnnouncement(urgent && [title, message].filter(Boolean).join('. '));
   return (
     <Card tone={accent} testID={testID}>
-      <View
-        role={urgent ? 'alert' : 'status'}
-        aria-live={urgent ? 'assertive' : 'polite'}
-        style={styles.body}
-      >
+      <Box role={urgent ? 'alert' : 'status'} aria-live={urgent ? 'assertive' : 'polite'} style={styles.body}>
         <Icon name={icon ?? glyph} size={22} color={tones[accent].color} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           {title ? (
             <Text variant="strong" tone={accent}>
               {title}
@@ -55,8 +52,8 @@ export function Notice({
           ) : null}
           {message ? <Text style={styles.message}>{message}</Text> : null}
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {actions.length > 0 && (
         <Inline>
           {actions.map((action) => (

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '@/src/hooks/use-is-large-text';
 import { colors, radii, sizes, spacing, tones, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Icon, type IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { StatusPill, type Pill } from './status-pill';
@@ -31,13 +32,13 @@ export interface RowProps {
 export function Row(props: RowProps): ReactElement {
   const { trailing, onPress, selected = false, bare = false, testID } = props;
   return (
-    <View
+    <Box
       style={[styles.row, !bare && styles.card, selected && styles.selected]}
       testID={onPress ? undefined : testID}
     >
       {onPress ? (
         <Touchable
-          onPress={() => onPress()}
+          onPress={onPress}
           aria-current={selected || undefined}
           accessibilityState={{ selected }}
           style={styles.body}
@@ -46,12 +47,12 @@ export function Row(props: RowProps): ReactElement {
           <RowContent {...props} />
         </Touchable>
       ) : (
-        <View style={styles.body}>
+        <Box style={styles.body}>
           <RowContent {...props} />
-        </View>
+        </Box>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+      {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+    </Box>
   );
 }
 
@@ -62,7 +63,7 @@ function RowContent(props: RowProps): ReactElement {
   const alignment = !stacked && styles.right;
   const figures =
     figure || figureCaption ? (
-      <View style={stacked ? styles.status : styles.figure}>
+      <Box style={stacked ? styles.status : styles.figure}>
         {typeof figure === 'string' || typeof figure === 'number' ? (
           <Text variant="strong" style={alignment}>
             {figure}
@@ -75,12 +76,12 @@ function RowContent(props: RowProps): ReactElement {
             {figureCaption}
           </Text>
         ) : null}
-      </View>
+      </Box>
     ) : null;
   return (
     <>
       {icon && !stacked && <IconDisc icon={icon} tone={tone} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
@@ -90,17 +91,17 @@ function RowContent(props: RowProps): ReactElement {
           </Text>
         ) : null}
         {pill || note ? (
-          <View style={styles.status}>
+          <Box style={styles.status}>
             {pill && <StatusPill {...pill} />}
             {note ? (
               <Text variant="caption" tone={noteTone} numberOfLines={3} style={styles.note}>
                 {note}
               </Text>
             ) : null}
-          </View>
+          </Box>
         ) : null}
         {stacked && figures}
-      </View>
+      </Box>
       {!stacked && figures}
       {chevron && <Icon name="chevron-forward" size={16} color={colors.muted} />}
     </>

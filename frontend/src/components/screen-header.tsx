@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { goBack } from '@/src/hooks/go-back';
 import { sizes, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { IconButton } from './icon-button';
 import { useInDetailPane } from './split-view';
 import { Text } from './text';
@@ -25,9 +26,9 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const inPane = useInDetailPane();
   return (
-    <View style={[styles.header, compact && styles.tight]}>
+    <Box style={[styles.header, compact && styles.tight]}>
       {back && !inPane && <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <Text
             variant={back ? 'heading' : 'title'}
@@ -43,9 +44,9 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { colors, fontCeilings, sizes, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { PageTitle } from './page-title';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useInDetailPane } from './split-view';
@@ -41,10 +42,10 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]} testID={testID}>
       {!inPane && <PageTitle title={bar.title} />}
       <TextCeiling value={barCeiling}>
-        <View style={[styles.column, styles.top, compact && styles.tight]}>
+        <Box style={[styles.column, styles.top, compact && styles.tight]}>
           {header === undefined ? <ScreenHeader {...bar} compact={compact} /> : header}
           {pinned}
-        </View>
+        </Box>
       </TextCeiling>
       {scroll ? (
         <ScrollView
@@ -59,18 +60,18 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View testID="screen-content" style={[styles.fill, styles.column, styles.stack]}>
+        <Box testID="screen-content" style={[styles.fill, styles.column, styles.stack]}>
           {children}
-        </View>
+        </Box>
       )}
       <TextCeiling value={barCeiling}>
-        <View style={styles.centred}>
+        <Box style={styles.centred}>
           <ToastSlot />
-        </View>
+        </Box>
         {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent, compact && styles.tight]}>{footer}</View>
-          </View>
+          <Box style={styles.footer}>
+            <Box style={[styles.column, styles.footerContent, compact && styles.tight]}>{footer}</Box>
+          </Box>
         ) : null}
       </TextCeiling>
     </KeyboardAvoidingView>

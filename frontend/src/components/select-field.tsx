@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Field } from './field';
 import { Icon, type IconName } from './icon';
 import { inputStyles } from './input-box';
@@ -34,20 +35,15 @@ export function SelectField({
   const shown = value || placeholder;
   return (
     <Field label={label} error={error} hint={hint}>
-      <View style={[inputStyles.box, Boolean(error) && inputStyles.invalid]}>
-        <Touchable
-          aria-label={`${label}: ${shown}`}
-          onPress={() => onPress()}
-          style={styles.target}
-          testID={testID}
-        >
+      <Box style={[inputStyles.box, Boolean(error) && inputStyles.invalid]}>
+        <Touchable aria-label={`${label}: ${shown}`} onPress={onPress} style={styles.target} testID={testID}>
           <Text tone={value ? undefined : 'neutral'} numberOfLines={2} style={styles.value}>
             {shown}
           </Text>
           <Icon name={icon} color={colors.muted} />
         </Touchable>
         {trailing}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { colors, fontCeilings, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { IconButton } from './icon-button';
 import { SheetPanel } from './sheet-panel';
 import { Text } from './text';
@@ -46,12 +47,12 @@ function OpenSheet({ onClose, title, children, footer, scroll = true }: SheetPro
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + spacing.xxl }]}>
         <SheetPanel tall={!scroll} onClose={onClose}>
           <TextCeiling value={barCeiling}>
-            <View style={styles.header}>
+            <Box style={styles.header}>
               <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               <IconButton plain icon="close" label={t('close')} onPress={onClose} />
-            </View>
+            </Box>
             <TextCeiling value={fontCeilings.content}>
               {scroll ? (
                 <ScrollView
@@ -61,13 +62,13 @@ function OpenSheet({ onClose, title, children, footer, scroll = true }: SheetPro
                   {children}
                 </ScrollView>
               ) : (
-                <View style={[styles.content, styles.fill]}>{children}</View>
+                <Box style={[styles.content, styles.fill]}>{children}</Box>
               )}
             </TextCeiling>
             <ToastSlot />
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <Box style={styles.footer}>{footer}</Box> : null}
           </TextCeiling>
-          <View style={{ height: bottom }} />
+          <Box style={{ height: bottom }} />
         </SheetPanel>
       </KeyboardAvoidingView>
     </Modal>

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 
 export interface SlidingPanelProps {
   tall: boolean;
@@ -52,14 +53,14 @@ export function SlidingPanel({ tall, onClose, children }: SlidingPanelProps): Re
 
 function Handle(): ReactElement {
   return (
-    <View style={styles.handle}>
-      <View style={styles.grip} />
-    </View>
+    <Box style={styles.handle}>
+      <Box style={styles.grip} />
+    </Box>
   );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background]} />;
+  return <Box style={[style, styles.background]} />;
 }
 
 const styles = StyleSheet.create({

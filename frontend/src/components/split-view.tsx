@@ -1,7 +1,8 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { colors, sizes } from '@/src/theme/tokens';
+import { Box } from './box';
 import { EmptyState } from './empty-state';
 
 const InDetailPane = createContext(false);
@@ -20,16 +21,16 @@ interface SplitViewProps {
 export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
   const wide = useIsWide();
   return (
-    <View style={styles.split}>
-      <View style={wide ? styles.listPane : styles.fill}>{list}</View>
+    <Box style={styles.split}>
+      <Box style={wide ? styles.listPane : styles.fill}>{list}</Box>
       {wide && (
-        <View style={[styles.fill, !detail && styles.vacant]}>
+        <Box style={[styles.fill, !detail && styles.vacant]}>
           <InDetailPane value>
             {detail || <EmptyState icon="reader-outline" title={placeholder} />}
           </InDetailPane>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

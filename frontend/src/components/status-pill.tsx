@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, type Tone } from '@/src/theme/tokens';
 import { toneSurface } from '@/src/theme/tone-styles';
+import { Box } from './box';
 import { Text } from './text';
 
 export interface Pill {
@@ -11,11 +12,11 @@ export interface Pill {
 
 export function StatusPill({ label, tone }: Pill): ReactElement {
   return (
-    <View style={[styles.pill, toneSurface[tone]]}>
+    <Box style={[styles.pill, toneSurface[tone]]}>
       <Text variant="overline" tone={tone}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,15 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { scaleText } from '@/src/theme/font-scale';
 import { colors, fontCeilings, typeScale, type Tone } from '@/src/theme/tokens';
 import { toneText } from '@/src/theme/tone-styles';
+import type { GlyphsProps } from './element-props';
+import { Glyphs } from './glyphs';
 import { TextCeiling } from './text-ceiling';
 
 export type TextVariant = keyof typeof typeScale;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends GlyphsProps {
   variant?: TextVariant;
   tone?: Tone;
   children: ReactNode;
@@ -27,7 +29,7 @@ export function Text({
   const ownCeiling = fontCeilings[displayVariants.includes(variant) ? 'display' : 'content'];
   const ceiling = Math.min(maxFontSizeMultiplier ?? ownCeiling, use(TextCeiling));
   return (
-    <NativeText
+    <Glyphs
       {...rest}
       {...scaleText([styles[variant], shownTone ? toneText[shownTone] : ink.plain, style], ceiling)}
     />

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFontScale } from '@/src/theme/font-scale';
 import { colors, radii, sizes, spacing, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { Text } from './text';
@@ -38,30 +39,30 @@ export function TimelineRow({
   const content = (
     <>
       <IconDisc icon={icon} tone={tone} />
-      <View style={styles.words}>
-        <View style={styles.head}>
+      <Box style={styles.words}>
+        <Box style={styles.head}>
           <Text variant="strong" numberOfLines={3} style={[styles.title, { flexBasis }]}>
             {title}
           </Text>
           {when ? <Text variant="caption">{when}</Text> : null}
-        </View>
+        </Box>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </View>
+      </Box>
     </>
   );
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]} testID={testID}>
-      {!first && <View style={[styles.thread, styles.threadAbove]} />}
-      {!last && <View style={[styles.thread, first ? styles.threadBelowFirst : styles.threadBelow]} />}
+    <Box style={[styles.slice, first && styles.first, last && styles.last]} testID={testID}>
+      {!first && <Box style={[styles.thread, styles.threadAbove]} />}
+      {!last && <Box style={[styles.thread, first ? styles.threadBelowFirst : styles.threadBelow]} />}
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.body}>
+        <Touchable onPress={onPress} style={styles.body}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <Box style={styles.body}>{content}</Box>
       )}
-      {children ? <View style={styles.extra}>{children}</View> : null}
-    </View>
+      {children ? <Box style={styles.extra}>{children}</Box> : null}
+    </Box>
   );
 }
 

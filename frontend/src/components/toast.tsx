@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { colors, radii, sizes, spacing, tones, type Tone } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -51,13 +52,13 @@ export function ToastSlot(): ReactElement | null {
     onUndo?.();
   };
   return (
-    <View role="status" style={[styles.toast, { borderColor: tones[tone].edge }]}>
+    <Box role="status" style={[styles.toast, { borderColor: tones[tone].edge }]}>
       <Text variant="label" numberOfLines={3} style={styles.message}>
         {message}
       </Text>
       {onUndo && <Button variant="text" label={t('undo')} onPress={undo} />}
       <IconButton plain icon="close" label={t('dismiss')} onPress={hideToast} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWindowFact } from '@/src/hooks/use-window-fact';
 import { colors, radii, sizes, spacing } from '@/src/theme/tokens';
+import { Box } from './box';
 import { Icon } from './icon';
 import { Notice } from './notice';
 import { Sheet } from './sheet';
@@ -33,7 +34,7 @@ export function WarningBanner({ warnings }: { warnings: readonly string[] }): Re
         testID="warning-banner"
       >
         <Icon name="warning" color={colors.onAccent} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           {shown.map((warning, index) => (
             <Text
               key={index}
@@ -44,7 +45,7 @@ export function WarningBanner({ warnings }: { warnings: readonly string[] }): Re
               {warning}
             </Text>
           ))}
-        </View>
+        </Box>
         <Icon name="chevron-forward" size={16} color={colors.onAccent} />
       </Touchable>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('warnings')}>

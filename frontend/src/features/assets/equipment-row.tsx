@@ -1,7 +1,8 @@
 import { type Asset, assetLabel, isOutstanding } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Chip } from '@/src/components/chip';
 import { Row } from '@/src/components/row';
 import { useList } from '@/src/data/use-records';
@@ -28,14 +29,14 @@ export function EquipmentRow({ asset, selected, onOpen, onBrowse }: EquipmentRow
       onPress={() => onOpen(asset)}
       trailing={
         components > 0 && (
-          <View style={styles.components}>
+          <Box style={styles.components}>
             <Chip
               icon="git-branch"
               label={String(components)}
               accessibilityLabel={t('list.browse', { count: components, asset: assetLabel(asset) })}
               onPress={() => onBrowse(asset)}
             />
-          </View>
+          </Box>
         )
       }
     />

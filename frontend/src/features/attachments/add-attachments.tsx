@@ -1,7 +1,8 @@
 import { limits } from '@millwright/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Columns } from '@/src/components/columns';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
@@ -62,7 +63,7 @@ export function AddAttachments({
   const disabled = busy || full;
 
   return (
-    <View style={styles.column}>
+    <Box style={styles.column}>
       <Columns minWidth={80}>
         <TakePhotoButton disabled={disabled} onTake={addPhotos} />
         <SourceButton
@@ -94,7 +95,7 @@ export function AddAttachments({
             .join('\n')}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

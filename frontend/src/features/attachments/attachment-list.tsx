@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { spacing } from '@/src/theme/tokens';
 import { isPhoto, type AttachedFile } from './attached-file';
@@ -30,14 +31,14 @@ export function AttachmentList<File extends AttachedFile>({
     onRemove && canRemove(file) ? () => onRemove(file) : undefined;
 
   return (
-    <View style={styles.column}>
+    <Box style={styles.column}>
       {photos.length > 0 && (
-        <View style={styles.grid}>
+        <Box style={styles.grid}>
           {photos.map((photo, index) => {
             const name = t('photo', { number: index + 1 });
             const remove = removerOf(photo);
             return (
-              <View key={photo.storageKey}>
+              <Box key={photo.storageKey}>
                 <Thumbnail storageKey={photo.storageKey} label={name} onPress={() => setViewing(index)} />
                 {remove && (
                   <Button
@@ -47,10 +48,10 @@ export function AttachmentList<File extends AttachedFile>({
                     onPress={remove}
                   />
                 )}
-              </View>
+              </Box>
             );
           })}
-        </View>
+        </Box>
       )}
       {documents.map((document) => (
         <DocumentRow key={document.storageKey} file={document} onRemove={removerOf(document)} />
@@ -58,7 +59,7 @@ export function AttachmentList<File extends AttachedFile>({
       {viewing !== undefined && (
         <PhotoViewer photos={photos} index={viewing} onClose={() => setViewing(undefined)} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/src/components/box';
 import { IconButton } from '@/src/components/icon-button';
 import { Text } from '@/src/components/text';
 import { colors, spacing } from '@/src/theme/tokens';
@@ -26,21 +27,21 @@ export function FullScreen({ title, onClose, controls, children }: FullScreenPro
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View
+      <Box
         style={[
           styles.page,
           { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
         ]}
       >
-        <View style={styles.bar}>
+        <Box style={styles.bar}>
           <Text variant="heading" role="heading" aria-level={2} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </View>
-        <View style={[styles.fill, styles.picture]}>{children}</View>
-        <View style={[styles.bar, styles.controls]}>{controls}</View>
-      </View>
+        </Box>
+        <Box style={[styles.fill, styles.picture]}>{children}</Box>
+        <Box style={[styles.bar, styles.controls]}>{controls}</Box>
+      </Box>
     </Modal>
   );
 }

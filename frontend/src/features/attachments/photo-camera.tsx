@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { Camera, type CameraHandle } from '@/src/device/camera';
@@ -47,10 +48,10 @@ export function PhotoCamera({ onTaken, onClose }: PhotoCameraProps): ReactElemen
   return (
     <FullScreen title={t('camera')} onClose={onClose} controls={live && controls}>
       {live && <Camera ref={shutter} torch={torch} onReady={() => setReady(true)} onFailure={camera.fail} />}
-      <View style={styles.notices}>
+      <Box style={styles.notices}>
         <CameraNotice camera={camera} instead={t('withoutCamera')} />
         {error ? <Notice tone="error" message={error} /> : null}
-      </View>
+      </Box>
     </FullScreen>
   );
 }

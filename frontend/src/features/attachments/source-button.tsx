@@ -14,7 +14,7 @@ interface SourceButtonProps {
 
 export function SourceButton({ icon, label, disabled, onPress }: SourceButtonProps): ReactElement {
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable disabled={disabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={22} color={colors.green} />
       <Text variant="caption" tone="green" style={styles.label}>
         {label}

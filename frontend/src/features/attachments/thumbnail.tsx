@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Icon } from '@/src/components/icon';
 import { Touchable } from '@/src/components/touchable';
 import { colors, radii } from '@/src/theme/tokens';
@@ -31,13 +32,13 @@ export function Thumbnail({ storageKey, label, size = 96, onPress }: ThumbnailPr
   );
 
   return onPress ? (
-    <Touchable aria-label={name} onPress={() => onPress()} style={style}>
+    <Touchable aria-label={name} onPress={onPress} style={style}>
       {picture}
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={name} style={style}>
+    <Box accessible role="img" aria-label={name} style={style}>
       {picture}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { WorkHistory } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { TimelineRow } from '@/src/components/timeline-row';
 import type { useDelivery } from '@/src/data/use-delivery';
 import { useFormat } from '@/src/data/use-format';
@@ -31,7 +31,7 @@ export function DeliverySteps({ delivery, history }: DeliveryStepsProps): ReactE
   useAnnouncement(t('done.saved'));
   useAnnouncement(t(`done.${journey}`));
   return (
-    <View role="status" aria-live="polite" testID="delivery-steps">
+    <Box role="status" aria-live="polite" testID="delivery-steps">
       <TimelineRow first icon="phone-portrait" title={t('done.saved')} subtitle={t('done.savedHint')} />
       <TimelineRow
         {...journeyLooks[journey]}
@@ -49,6 +49,6 @@ export function DeliverySteps({ delivery, history }: DeliveryStepsProps): ReactE
           subtitle={t('done.toApproveHint')}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -9,7 +9,8 @@ import {
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Columns } from '@/src/components/columns';
 import { IconDisc } from '@/src/components/icon-disc';
@@ -54,7 +55,7 @@ function Done({ job, asset, history, signed }: StepProps): ReactElement {
       header={null}
       footer={<Button label={t('backToWork')} onPress={() => router.dismissTo('/work')} />}
     >
-      <View style={styles.banner}>
+      <Box style={styles.banner}>
         <IconDisc {...looks[outcome]} size={64} />
         <Text variant="title" role="heading" aria-level={1} style={styles.centred}>
           {title}
@@ -62,7 +63,7 @@ function Done({ job, asset, history, signed }: StepProps): ReactElement {
         <Text tone="neutral" style={styles.centred}>
           {`${jobNumber(job)} · ${assetLabel(asset)}`}
         </Text>
-      </View>
+      </Box>
       {outcome === 'returned' ? (
         <Notice tone="error" icon="arrow-undo" message={history?.rejectReason} actions={[openJob]} />
       ) : (

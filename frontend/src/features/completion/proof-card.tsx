@@ -1,7 +1,8 @@
 import { assetLabel, limits, type Asset } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { IconDisc } from '@/src/components/icon-disc';
@@ -51,13 +52,13 @@ export function ProofCard({ asset, proof, ranOut, onScanInstead }: ProofCardProp
         } as const);
   return (
     <Card tone={look.tone}>
-      <View role="status" style={styles.row}>
+      <Box role="status" style={styles.row}>
         <IconDisc icon={look.icon} tone={look.tone} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="strong">{look.title}</Text>
           <Text variant="caption">{look.detail}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {proof.payload.overrideReason ? (
         <Button variant="outline" icon="scan" label={t('review.scanInstead')} onPress={onScanInstead} />
       ) : null}

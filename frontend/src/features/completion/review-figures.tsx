@@ -1,7 +1,8 @@
 import { costOf, inPosition, partUses, totalMinutes } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Card } from '@/src/components/card';
 import { Divider } from '@/src/components/divider';
 import { Text } from '@/src/components/text';
@@ -85,21 +86,21 @@ interface LineProps {
 /** As on a receipt, a long name wraps and its amount stays in the column. */
 function Line({ label, value, tone, details = [], testID }: LineProps): ReactElement {
   return (
-    <View accessible testID={testID}>
-      <View style={styles.line}>
+    <Box accessible testID={testID}>
+      <Box style={styles.line}>
         <Text tone="neutral" style={styles.label}>
           {label}
         </Text>
         <Text variant="strong" tone={tone} style={styles.value}>
           {value}
         </Text>
-      </View>
+      </Box>
       {details.map((detail) => (
         <Text key={detail} variant="caption">
           {detail}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,7 @@ import type { WorkHistory } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Section } from '@/src/components/section';
@@ -24,10 +24,10 @@ export function HistoryAccount({ history }: { history: WorkHistory }): ReactElem
     <Section title={t('record.account')}>
       <Card>
         {paragraphs.map(({ label, text }) => (
-          <View key={label}>
+          <Box key={label}>
             <Text variant="caption">{label}</Text>
             <Text>{text}</Text>
-          </View>
+          </Box>
         ))}
         {history.status !== 'rejected' && asset?.status !== 'retired' && (
           <Button

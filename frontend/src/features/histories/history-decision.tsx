@@ -1,6 +1,7 @@
 import { limits, type Signature, type WorkHistory } from '@millwright/domain';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { showToast } from '@/src/components/toast';
@@ -54,21 +55,21 @@ export function HistoryDecision({ history }: { history: WorkHistory }): ReactEle
   return (
     <>
       {error && !rejecting ? <Notice tone="error" message={error} /> : null}
-      <View style={styles.pair}>
+      <Box style={styles.pair}>
         <Button
           variant="danger"
           label={t('decide.reject')}
           onPress={() => setRejecting(true)}
           style={styles.reject}
         />
-        <View style={styles.approve}>
+        <Box style={styles.approve}>
           <SignButton
             label={t('decide.approve')}
             reason={t('decide.approveReason', { name: historyName(wording, history) })}
             onSigned={async (signature) => void (await decide('approved', signature))}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {rejecting && (
         <ReasonSheet
           signed

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Section } from '@/src/components/section';
 import { TimelineRow } from '@/src/components/timeline-row';
 import { useFormat } from '@/src/data/use-format';
@@ -16,7 +16,7 @@ export function HistoryEvents({ title, events }: HistoryEventsProps): ReactEleme
   if (events.length === 0) return null;
   return (
     <Section title={title}>
-      <View>
+      <Box>
         {events.map(({ detail, at, link, ...event }, index) => (
           <TimelineRow
             key={index}
@@ -27,7 +27,7 @@ export function HistoryEvents({ title, events }: HistoryEventsProps): ReactEleme
             last={index === events.length - 1}
           />
         ))}
-      </View>
+      </Box>
     </Section>
   );
 }

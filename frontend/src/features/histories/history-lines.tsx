@@ -1,6 +1,7 @@
 import type { HistoryDetail, Task } from '@millwright/domain';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Divider } from '@/src/components/divider';
@@ -68,10 +69,10 @@ export function HistoryLines({ history }: { history: HistoryDetail }): ReactElem
         title={t('record.notes')}
         lines={history.handoverNotes}
         render={({ userId, at, text }) => (
-          <View style={styles.note}>
+          <Box style={styles.note}>
             <Text>{text}</Text>
             <Text variant="caption">{dotted([nameOf(userId), format.dateTime(at)])}</Text>
-          </View>
+          </Box>
         )}
       />
     </>
@@ -106,13 +107,13 @@ function TaskLine({ task }: { task: Task }): ReactElement {
   const { t, format, nameOf } = wording;
   const { done, doneBy, doneAt } = task;
   return (
-    <View style={styles.task}>
+    <Box style={styles.task}>
       <Icon
         name={done ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}
         color={done ? colors.green : colors.muted}
       />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text>{task.text}</Text>
         <Text variant="caption">
           {dotted([
@@ -126,8 +127,8 @@ function TaskLine({ task }: { task: Task }): ReactElement {
             {note}
           </Text>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

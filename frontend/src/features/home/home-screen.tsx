@@ -2,7 +2,8 @@ import { siteClock } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Inline } from '@/src/components/inline';
 import { Screen } from '@/src/components/screen';
@@ -33,12 +34,12 @@ export function HomeScreen(): ReactElement {
   const now = useNow();
 
   const greeting = (
-    <View style={styles.greeting}>
+    <Box style={styles.greeting}>
       <Text variant="title" role="heading">
         {t(`greeting.${partOfDay(siteClock(now, site.timeZone).hour())}`)}
       </Text>
       <Text variant="caption">{[user.name, t(`common:role.${user.role}`), site.name].join(' · ')}</Text>
-    </View>
+    </Box>
   );
 
   return (

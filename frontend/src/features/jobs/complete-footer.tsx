@@ -1,7 +1,8 @@
 import { inPosition, missingTasks } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Text } from '@/src/components/text';
 import { useList } from '@/src/data/use-records';
@@ -48,7 +49,7 @@ export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFoote
           {named()}
         </Text>
       )}
-      <View style={styles.bar}>
+      <Box style={styles.bar}>
         <Text
           variant="label"
           tone={missing.length > 0 ? 'amber' : 'neutral'}
@@ -58,7 +59,7 @@ export function CompleteFooter({ jobId, showMissing, onComplete }: CompleteFoote
           {left()}
         </Text>
         <Button icon="checkmark-done" label={t('footer.complete')} onPress={onComplete} />
-      </View>
+      </Box>
     </>
   );
 }

@@ -2,7 +2,8 @@ import { type Asset, assetLabel, isOutstanding, type WorkOrder } from '@millwrig
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { dotted } from '@/src/components/dotted';
 import { HeroCard } from '@/src/components/hero-card';
@@ -31,7 +32,7 @@ export function JobHero({ editor, job, asset }: JobHeroProps): ReactElement {
   const due = dueWords(job, format.due(job.dueAt));
   const names = job.assigneeIds.map((id) => format.fullName(id)).join(', ');
   return (
-    <View testID="job-hero">
+    <Box testID="job-hero">
       <HeroCard
         title={job.description}
         pill={jobPill(job)}
@@ -58,7 +59,7 @@ export function JobHero({ editor, job, asset }: JobHeroProps): ReactElement {
           </Inline>
         )}
       </HeroCard>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { isOutstanding, totalMs, type WorkOrder } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { FigureTile } from '@/src/components/figure-tile';
 import { Icon } from '@/src/components/icon';
 import { Inline } from '@/src/components/inline';
@@ -56,9 +56,9 @@ export function TimerTile({ job, timer: { running, toggle }, hasWarnings }: Time
       tone={tone}
       value={
         // In the tile's name, ticking digits would have it read out again every second.
-        <View aria-hidden={Boolean(running)}>
+        <Box aria-hidden={Boolean(running)}>
           <TimerDigits variant="figure" tone={tone} startAt={running?.startAt} baseMs={totalMs(own)} />
-        </View>
+        </Box>
       }
       caption={t(running ? whileRunning : atRest)}
     />

@@ -10,7 +10,8 @@ import {
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Columns } from '@/src/components/columns';
 import { EmptyState } from '@/src/components/empty-state';
@@ -79,7 +80,7 @@ function MeterReading({ meter }: { meter: Meter }): ReactElement {
       <ReadingForm key={savedId} meter={meter} onSaved={showOutcome} />
       {readings.length > 0 && (
         <Section title={t('readings')}>
-          <View>
+          <Box>
             {readings.map((entry, index) => (
               <EntryRow
                 key={entry.id}
@@ -89,7 +90,7 @@ function MeterReading({ meter }: { meter: Meter }): ReactElement {
                 inert
               />
             ))}
-          </View>
+          </Box>
         </Section>
       )}
       {asset && (

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Columns } from '@/src/components/columns';
 import { KeyboardWedge } from '@/src/device/keyboard-wedge';
@@ -62,7 +63,7 @@ function FocusedScanner({ onScan, message, footer, paused = false, ref }: Scanne
   );
 
   return (
-    <View style={styles.column}>
+    <Box style={styles.column}>
       {typing ? <CodeEntry initialText={entryText} onScan={(scan) => void submit(scan)} /> : viewfinder}
       {!typing && !paused && <KeyboardWedge onBurst={hearKeys} />}
       {message}
@@ -100,7 +101,7 @@ function FocusedScanner({ onScan, message, footer, paused = false, ref }: Scanne
         )}
       </Columns>
       {footer}
-    </View>
+    </Box>
   );
 }
 

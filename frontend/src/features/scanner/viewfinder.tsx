@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Text } from '@/src/components/text';
 import { Camera } from '@/src/device/camera';
 import { useCamera } from '@/src/device/use-camera';
@@ -24,7 +25,7 @@ function useViewfinderHeight(): number {
 
 /** Holds the viewfinder's place while the scanner is paused, so that nothing below it jumps. */
 export function RestingViewfinder(): ReactElement {
-  return <View style={[styles.window, { height: useViewfinderHeight() }]} />;
+  return <Box style={[styles.window, { height: useViewfinderHeight() }]} />;
 }
 
 export function Viewfinder({ verdict, onBarcode }: ViewfinderProps): ReactElement {
@@ -37,25 +38,25 @@ export function Viewfinder({ verdict, onBarcode }: ViewfinderProps): ReactElemen
     return <CameraNotice camera={camera} instead={t('withoutCamera')} />;
 
   return (
-    <View style={[styles.window, { height }]}>
+    <Box style={[styles.window, { height }]}>
       {live && <Camera torch={torch} onBarcode={onBarcode} onFailure={camera.fail} />}
-      <View
+      <Box
         accessible
         role="img"
         aria-label={t(`frame.${verdict ?? 'none'}`)}
         style={[styles.frame, { height: height * 0.56, borderColor: frameColors[verdict ?? 'none'] }]}
       />
-      <View style={styles.hint}>
+      <Box style={styles.hint}>
         <Text variant="label" maxFontSizeMultiplier={1.3}>
           {t(live ? 'aim' : 'device:camera.starting')}
         </Text>
-      </View>
+      </Box>
       {live && (
-        <View style={styles.torch}>
+        <Box style={styles.torch}>
           <TorchButton on={torch} onChange={setTorch} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { Stack, SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/src/components/box';
 import { useSession } from '@/src/data/session';
 import { useMe } from '@/src/data/use-me';
 import { useIsWide } from '@/src/hooks/use-is-wide';
@@ -27,7 +28,7 @@ export function AppFrame(): ReactElement {
   }, [status]);
 
   return (
-    <View
+    <Box
       style={[
         styles.frame,
         wide && styles.beside,
@@ -36,12 +37,12 @@ export function AppFrame(): ReactElement {
     >
       <StatusBar style="light" />
       {signedIn && wide && <Navigation as={Sidebar} />}
-      <View role="main" style={styles.screens}>
+      <Box role="main" style={styles.screens}>
         <Stack screenOptions={screenOptions} screenLayout={screenLayout} />
-      </View>
+      </Box>
       {signedIn && !wide && <Navigation as={Dock} />}
       {signedIn && <AccountServices />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Text } from '@/src/components/text';
 import { colors, radii, spacing, tones } from '@/src/theme/tokens';
 
 export function Brand({ dotOnly = false }: { dotOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.brand}>
-      <View style={styles.dot} />
+    <Box style={styles.brand}>
+      <Box style={styles.dot} />
       {!dotOnly && (
         <Text variant="heading" maxFontSizeMultiplier={1.2}>
           {t('appName')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

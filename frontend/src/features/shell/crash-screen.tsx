@@ -2,7 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { crashReports } from '@/src/device/crash-reports';
 import { ground } from '@/src/theme/ground';
@@ -20,12 +21,12 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   // The root layout may be what failed, so this brings its own theme.
   return (
     <ThemeProvider>
-      <View style={[styles.fill, ground]}>
+      <Box style={[styles.fill, ground]}>
         <DeadEnd icon="alert" tone="red" title={t('crash.title')} message={t('crash.message')}>
           <Button label={t('common:retry')} onPress={() => void retry()} />
           <Button variant="text" label={t('crash.restart')} onPress={() => void reloadAppAsync()} />
         </DeadEnd>
-      </View>
+      </Box>
     </ThemeProvider>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { EmptyState, type EmptyStateProps } from '@/src/components/empty-state';
 import { Screen } from '@/src/components/screen';
 import { spacing } from '@/src/theme/tokens';
@@ -11,9 +12,9 @@ export function DeadEnd({
 }: Omit<EmptyStateProps, 'action'> & { children: ReactNode }): ReactElement {
   return (
     <Screen title={state.title} header={null}>
-      <View style={styles.middle}>
-        <EmptyState {...state} headsScreen action={<View style={styles.actions}>{children}</View>} />
-      </View>
+      <Box style={styles.middle}>
+        <EmptyState {...state} headsScreen action={<Box style={styles.actions}>{children}</Box>} />
+      </Box>
     </Screen>
   );
 }

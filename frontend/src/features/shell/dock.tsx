@@ -1,7 +1,8 @@
 import type { Role } from '@millwright/domain';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
@@ -21,11 +22,11 @@ export function Dock({ role }: { role: Role }): ReactElement | null {
 
   const current = moduleOfRoute(route)?.key;
   return (
-    <View role="navigation" aria-label={t('mainNavigation')} style={styles.dock}>
+    <Box role="navigation" aria-label={t('mainNavigation')} style={styles.dock}>
       {modules.map((module) => (
         <DockItem key={module.key} module={module} active={module.key === current} onOpen={open} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -36,17 +37,17 @@ const DockItem = memo(function DockItem({ module, active, onOpen }: ModuleItemPr
   return (
     <ModuleLink {...{ module, label, active, onOpen }} style={[styles.item, compact && styles.tight]}>
       {module.key === 'scan' ? (
-        <View style={[styles.glyph, styles.scan]}>
+        <Box style={[styles.glyph, styles.scan]}>
           <Icon name="scan" color={colors.onAccent} />
-        </View>
+        </Box>
       ) : (
-        <View style={styles.glyph}>
+        <Box style={styles.glyph}>
           <Icon
             name={active ? module.icon : `${module.icon}-outline`}
             size={22}
             color={active ? colors.green : colors.muted}
           />
-        </View>
+        </Box>
       )}
       <Text
         tone={active ? 'green' : 'neutral'}

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 
 /** Long enough for the screen to stop its camera and close its sheets, and for the next one to draw first. */
 const settleMs = 400;
@@ -20,9 +21,9 @@ export function Dormant({ children }: { children: ReactNode }): ReactNode {
   }, [focused]);
 
   return (
-    <View style={focused ? styles.shown : styles.hidden}>
+    <Box style={focused ? styles.shown : styles.hidden}>
       <Freeze freeze={settled && !focused}>{children}</Freeze>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { ConfirmSheet } from '@/src/components/confirm-sheet';
@@ -26,13 +27,13 @@ export function MoreScreen(): ReactElement {
     <Screen title={t('modules.more.title')} back={false}>
       <Card style={styles.identity}>
         <IconDisc icon="person" size={sizes.primary} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="heading">{user.name}</Text>
           <Text variant="label" tone="green">
             {t('roleAtSite', { role: t(`common:role.${user.role}`), site: site.name })}
           </Text>
           <Text variant="caption">{email}</Text>
-        </View>
+        </Box>
       </Card>
       <ModuleRows modules={menuModules(user.role)} />
       <SigningSettings />

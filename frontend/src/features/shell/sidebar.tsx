@@ -1,8 +1,9 @@
 import type { Role } from '@millwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/src/components/box';
 import { Icon } from '@/src/components/icon';
 import { IconButton } from '@/src/components/icon-button';
 import { Text } from '@/src/components/text';
@@ -21,14 +22,14 @@ export function Sidebar({ role }: { role: Role }): ReactElement | null {
 
   const current = moduleOfRoute(route)?.key;
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('mainNavigation')}
       style={[styles.sidebar, { paddingTop: top, width: collapsed ? sizes.sidebarCollapsed : sizes.sidebar }]}
     >
-      <View style={styles.brand}>
+      <Box style={styles.brand}>
         <Brand dotOnly={collapsed} />
-      </View>
+      </Box>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.items}>
         {sidebarModules(role).map((module) => {
           const active = module.key === current;
@@ -59,15 +60,15 @@ export function Sidebar({ role }: { role: Role }): ReactElement | null {
           );
         })}
       </ScrollView>
-      <View style={styles.toggle}>
+      <Box style={styles.toggle}>
         <IconButton
           plain
           icon={collapsed ? 'chevron-forward' : 'chevron-back'}
           label={t(collapsed ? 'expandSidebar' : 'collapseSidebar')}
           onPress={() => setCollapsed(!collapsed)}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

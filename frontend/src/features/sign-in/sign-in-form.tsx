@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { FormTextField } from '@/src/components/form-text-field';
@@ -42,13 +43,13 @@ export function SignInForm(): ReactElement {
   };
 
   return (
-    <View style={styles.form}>
-      <View>
+    <Box style={styles.form}>
+      <Box>
         <Text variant="title" role="heading">
           {t('title')}
         </Text>
         <Text tone="neutral">{t('tagline')}</Text>
-      </View>
+      </Box>
       {notice && <Notice tone="warning" title={t(`${notice}.title`)} message={t(`${notice}.message`)} />}
       <Card style={styles.fields}>
         <FormTextField
@@ -89,7 +90,7 @@ export function SignInForm(): ReactElement {
         />
       </Card>
       <Button label={t('submit')} onPress={submit} busy={formState.isSubmitting} />
-    </View>
+    </Box>
   );
 }
 

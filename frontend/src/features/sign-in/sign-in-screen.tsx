@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Screen } from '@/src/components/screen';
 import { useSession } from '@/src/data/session';
 import { Brand } from '@/src/features/shell/brand';
@@ -23,10 +24,10 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} header={null}>
-      <View style={styles.column}>
+      <Box style={styles.column}>
         <Brand />
         {signedIn ? <SigningOffer onDone={goOn} /> : <SignInForm />}
-      </View>
+      </Box>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Signature } from '@millwright/domain';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
@@ -50,11 +51,11 @@ export function SignButton({
   }
 
   return (
-    <View style={compact ? styles.tight : styles.column}>
+    <Box style={compact ? styles.tight : styles.column}>
       {failure ? <FailureNotice failure={failure} /> : null}
       {error ? <Notice tone="error" message={error} /> : null}
       <Button {...button} icon="finger-print" busy={busy} onPress={() => run(signAndCommit)} />
-      <View style={styles.captions}>
+      <Box style={styles.captions}>
         <Text variant="caption" numberOfLines={1} style={styles.caption}>
           {subtitle}
         </Text>
@@ -63,8 +64,8 @@ export function SignButton({
             {caption}
           </Text>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Icon } from '@/src/components/icon';
@@ -23,9 +24,9 @@ export function SigningOffer({ onDone }: { onDone(): void }): ReactElement | nul
   if (!state || enrolled) return null;
   return (
     <Card style={styles.card}>
-      <View style={styles.disc}>
+      <Box style={styles.disc}>
         <Icon name={state.hasAuthenticator ? 'finger-print' : 'keypad'} size={36} color={colors.green} />
-      </View>
+      </Box>
       <Text variant="heading" role="heading" aria-level={2}>
         {t('setUp.title')}
       </Text>

@@ -1,7 +1,7 @@
 import { compareText, type Part, type Transaction } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 import { TimelineRow } from '@/src/components/timeline-row';
@@ -29,7 +29,7 @@ export function RecentTransactions({ part }: { part: Part }): ReactElement {
       aside={all.length > mostShown ? t('part.latest', { count: mostShown }) : undefined}
     >
       {shown.length === 0 && <Text tone="neutral">{t('part.noneRecent')}</Text>}
-      <View>
+      <Box>
         {shown.map((transaction, index) => (
           <TransactionRow
             key={transaction.id}
@@ -39,7 +39,7 @@ export function RecentTransactions({ part }: { part: Part }): ReactElement {
             last={index === shown.length - 1}
           />
         ))}
-      </View>
+      </Box>
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import type { Task } from '@millwright/domain';
 import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Icon } from '@/src/components/icon';
 import { IconButton } from '@/src/components/icon-button';
 import { Text } from '@/src/components/text';
@@ -32,7 +33,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
         size={30}
         color={task.done ? colors.green : missing ? colors.red : colors.muted}
       />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text>{task.text}</Text>
         <Text variant="caption" tone={missing ? 'red' : undefined}>
           {caption}
@@ -42,15 +43,15 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
             {task.note}
           </Text>
         ) : null}
-      </View>
+      </Box>
     </>
   );
   return (
     <View ref={ref} style={[styles.row, !first && styles.divided, missing && styles.missing]}>
       {readOnly ? (
-        <View accessible role="checkbox" aria-checked={task.done} aria-disabled style={styles.tick}>
+        <Box accessible role="checkbox" aria-checked={task.done} aria-disabled style={styles.tick}>
           {content}
-        </View>
+        </Box>
       ) : (
         <Touchable
           role="checkbox"

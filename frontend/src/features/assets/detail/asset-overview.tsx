@@ -1,6 +1,7 @@
 import { type Asset, type AssetFigures, can, type TimelineFilter } from '@millwright/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Later } from '@/src/components/later';
 import { WarningBanner } from '@/src/components/warning-banner';
 import { useMe } from '@/src/data/use-me';
@@ -31,11 +32,11 @@ export const AssetOverview = memo(function AssetOverview(props: AssetOverviewPro
   const maintains = can(useMe().user.role, 'maintain');
   const componentsCost = useComponentsCost(familyIds);
   return (
-    <View style={styles.overview}>
-      <View style={styles.state}>
+    <Box style={styles.overview}>
+      <Box style={styles.state}>
         <StatusCard asset={asset} />
         <WarningBanner warnings={asset.warnings} />
-      </View>
+      </Box>
       <WorkingNow assetId={asset.id} assetIds={familyIds} />
       {maintains && <ScopeChoice scope={scope} />}
       <OpenWork assetId={asset.id} assetIds={assetIds} familyIds={familyIds} />
@@ -56,7 +57,7 @@ export const AssetOverview = memo(function AssetOverview(props: AssetOverviewPro
         )}
         <AssetLinks asset={asset} />
       </Later>
-    </View>
+    </Box>
   );
 });
 

@@ -1,8 +1,9 @@
 import type { AssetFigures, TimelineFilter } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BarSparkline } from '@/src/components/bar-sparkline';
+import { Box } from '@/src/components/box';
 import { FigureTile } from '@/src/components/figure-tile';
 import { Inline } from '@/src/components/inline';
 import { Text } from '@/src/components/text';
@@ -44,7 +45,7 @@ export function DowntimeTile({ figures, onOpen }: DowntimeTileProps): ReactEleme
       {...tile}
       onPress={() => onOpen({ only: 'downtime', from: `${oldest.month}-01` })}
       value={
-        <View style={styles.chart}>
+        <Box style={styles.chart}>
           <Inline spread>
             <Text variant="heading">{format.minutes(charted)}</Text>
             <Text variant="caption" tone="amber">
@@ -65,7 +66,7 @@ export function DowntimeTile({ figures, onOpen }: DowntimeTileProps): ReactEleme
             <Text variant="caption">{format.month(oldest.month)}</Text>
             <Text variant="caption">{format.month(newest.month)}</Text>
           </Inline>
-        </View>
+        </Box>
       }
     />
   );

@@ -1,7 +1,8 @@
 import { type Asset, assetLabel, can } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Inline } from '@/src/components/inline';
@@ -42,9 +43,9 @@ export function StatusCard({ asset }: { asset: Asset }): ReactElement {
     <>
       <Card flush tone={down ? 'red' : undefined} testID="asset-status">
         <Inline style={styles.line}>
-          <View style={styles.pill}>
+          <Box style={styles.pill}>
             <StatusPill {...assetPill(asset)} />
-          </View>
+          </Box>
           <Text variant="caption" style={styles.detail}>
             {detail}
           </Text>

@@ -23,5 +23,8 @@ export function useScope(asset: Asset): Scope {
   const assetIds = useAssetIds(asset, value);
   const familyIds = useAssetIds(asset, 'components');
   const parent = useRecord('asset', asset.parentId);
-  return useMemo(() => ({ value, choose, assetIds, familyIds, parent }), [value, assetIds, familyIds, parent]);
+  return useMemo(
+    () => ({ value, choose, assetIds, familyIds, parent }),
+    [value, assetIds, familyIds, parent],
+  );
 }

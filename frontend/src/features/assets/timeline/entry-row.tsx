@@ -2,7 +2,8 @@ import { assetLabel, siteClock, type WorkRequest } from '@millwright/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Inline } from '@/src/components/inline';
 import { StatusPill } from '@/src/components/status-pill';
 import { Text } from '@/src/components/text';
@@ -83,14 +84,14 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
             <Thumbnail storageKey={photoKey} label={t('entry.photo', { title })} size={sizes.target} />
           )}
           {pill && (
-            <View style={styles.pill}>
+            <Box style={styles.pill}>
               <StatusPill {...pill} />
-            </View>
+            </Box>
           )}
           {delivery && (
-            <View style={styles.pill}>
+            <Box style={styles.pill}>
               <DeliveryPill recordId={entry.id} />
-            </View>
+            </Box>
           )}
           {fix && <FixButton assetId={assetId} historyId={fix.id} />}
         </Inline>

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Box } from '@/src/components/box';
 import { Button } from '@/src/components/button';
 import { List } from '@/src/components/list';
 import { Section } from '@/src/components/section';
@@ -127,7 +128,7 @@ export function HistoryList({
       }
       listFooter={
         // Room to spare keeps the search field in place while the rows under it come and go.
-        <View style={filtered && items.length < 8 && { minHeight: height * 0.7 }}>
+        <Box style={filtered && items.length < 8 && { minHeight: height * 0.7 }}>
           {settled && (
             <HistoryEnding
               {...{ timeline, total }}
@@ -135,7 +136,7 @@ export function HistoryList({
               onClear={filtered ? () => search.replace({}) : undefined}
             />
           )}
-        </View>
+        </Box>
       }
       // A list that has not been given its rows yet is always at its end.
       onEndReached={settled ? timeline.loadMore : undefined}

@@ -27,7 +27,9 @@ export function HistorySearch({ search: { filter, amend }, onFilter }: HistorySe
       value={text}
       onChange={setText}
       placeholder={t('history.search')}
-      trailing={<IconButton plain icon="options" tone="green" label={t('history.filter')} onPress={onFilter} />}
+      trailing={
+        <IconButton plain icon="options" tone="green" label={t('history.filter')} onPress={onFilter} />
+      }
     />
   );
 }
