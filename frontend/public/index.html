@@ -31,7 +31,6 @@
       }
       /* The bases of src/components/dom-props.ts. Within :where(), any of a component's own styles wins. */
       :where(.box, .glyphs) {
-        position: relative;
         box-sizing: border-box;
         margin: 0;
         padding: 0;
@@ -39,6 +38,7 @@
         background: none;
       }
       :where(.box) {
+        position: relative;
         display: flex;
         flex-direction: column;
         flex-shrink: 0;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMarkScreenShown } from '@/src/hooks/first-screen';
 import { useIsCompact } from '@/src/hooks/use-is-compact';
 import { colors, fontCeilings, sizes, spacing } from '@/src/theme/tokens';
 import { Box } from './box';
@@ -38,6 +39,7 @@ export function Screen({
   const compact = useIsCompact();
   const barCeiling = compact ? fontCeilings.compactBar : fontCeilings.bar;
   const inPane = useInDetailPane();
+  useMarkScreenShown();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]} testID={testID}>
       {!inPane && <PageTitle title={bar.title} />}

@@ -8,12 +8,12 @@ import { inspectLaunch } from '../device/launch';
 import { pushService } from '../device/push';
 import { storage } from '../device/storage';
 import { tokenStore } from '../device/token-store';
+import { afterFirstScreen } from '../hooks/first-screen';
 import { i18n } from '../i18n';
 import { takeTurns } from '../sync/in-turn';
 import { decode, encode } from '../sync/stored-values';
 import { type Account, type Identity, openAccount } from './account';
 import { describeError } from './describe-problem';
-import { afterFirstScreen } from './first-screen';
 import { meIn } from './me';
 import { currentAccount, type Session, useSession } from './session';
 

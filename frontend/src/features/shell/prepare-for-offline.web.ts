@@ -1,7 +1,7 @@
 import { ctx as routes } from 'expo-router/_ctx';
 import { SheetPanel } from '@/src/components/sheet-panel.web';
-import { afterFirstScreen, pause } from '@/src/data/first-screen';
 import { onLinkChange } from '@/src/device/connectivity';
+import { afterFirstScreen, pause } from '@/src/hooks/first-screen';
 
 /** Safari has no requestIdleCallback. A short pause between screens leaves room for a tap everywhere. */
 const pauseMs = 20;

@@ -65,9 +65,11 @@ export function HistoryList({
   const { height } = useWindowDimensions();
   const maintains = can(user.role, 'maintain');
   // The overview takes two frames to draw, and only then is it known which rows are near the screen.
-  const settled = useDrawnCount(2, 0, 1) === 2;
+  const frames = useDrawnCount(2, 0, 1);
+  const settled = frames === 2;
 
-  const timeline = useTimeline(view);
+  // Starting a request takes long enough to hold up the first frame.
+  const timeline = useTimeline(view, frames > 0);
   const { entries, beyond, skipsNewer, restart } = timeline;
   const items = useMemo(
     () => timelineItems({ entries, beyond }, site.timeZone),

@@ -47,12 +47,12 @@ const runOf = (pages: readonly AssetWorkResponse[], skipsNewer = false): ServerR
 });
 
 /** The server's pages, or failing those the stored latest rows, with the device's own records laid over them. */
-export function useTimeline({ asset, scope, assetIds, filter }: TimelineView): Timeline {
+export function useTimeline({ asset, scope, assetIds, filter }: TimelineView, mayFetch: boolean): Timeline {
   const { timeZone } = useMe().site;
   const { online, lastSyncedAt } = useSyncStatus();
   const asked = { ...filter, scope, limit: rowsPerPage };
-  const query = useAssetWork(asset.id, asked);
-  const recent = useRecentTimeline(assetIds[0] ?? asset.id);
+  const query = useAssetWork(asset.id, asked, { enabled: mayFetch });
+  const recent = useRecentTimeline(assetIds[0] ?? asset.id, { enabled: mayFetch });
   const lists = useSelect(
     (records) =>
       timelineEntities.flatMap((entity) => assetIds.map((id) => records.list(entity, 'parent', id))),
