@@ -71,7 +71,12 @@ export default defineConfig(
     },
   },
   {
-    settings: { 'import/resolver': { typescript: { project: 'frontend/tsconfig.json' } } },
+    settings: {
+      // Expo's own list has Node's resolver try 28 extensions for every import.
+      'import/resolver': { node: { extensions: ['.js'] }, typescript: { project: 'frontend/tsconfig.json' } },
+      'import/cache': { lifetime: Infinity },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       // tsc checks these, far faster.
       'import/namespace': 'off',
@@ -86,7 +91,8 @@ export default defineConfig(
     files: source,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's own shortcut parses every library that is imported.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
   forbid(['domain/src/**'], io, react, backend, frontend),

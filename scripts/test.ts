@@ -11,7 +11,15 @@ async function installBrowser(): Promise<void> {
   });
 }
 
+/** Each keeps about one core busy, but for the browser's tests. In this order, those come to run alone. */
 const checks: Record<string, () => Promise<void>> = {
+  node: () => run('npx vitest run'),
+  // Hermes has no compiler for every machine, and the bundles are only checked here, not shipped.
+  bundles: () =>
+    run('npx expo export -p android -p ios --no-bytecode --no-minify --output-dir .cache/native', {
+      cwd: 'frontend',
+    }),
+  native: () => run('npx jest -c frontend/jest.config.js --maxWorkers 2'),
   lint: () => run('npx eslint .'),
   types: () =>
     run(
@@ -19,13 +27,6 @@ const checks: Record<string, () => Promise<void>> = {
         .map((project) => `npx tsc -p ${project}`)
         .join(' && '),
     ),
-  node: () => run('npx vitest run'),
-  native: () => run('npx jest -c frontend/jest.config.js --maxWorkers 2'),
-  // Hermes has no compiler for every machine, and the bundles are only checked here, not shipped.
-  bundles: () =>
-    run('npx expo export -p android -p ios --no-bytecode --no-minify --output-dir .cache/native', {
-      cwd: 'frontend',
-    }),
   async browser() {
     await installBrowser();
     await run('npx tsx scripts/build.ts && npx playwright test');
@@ -33,14 +34,16 @@ const checks: Record<string, () => Promise<void>> = {
 };
 
 const named = process.argv.slice(2);
-const chosen = named.length > 0 ? named : Object.keys(checks);
+const waiting = (named.length > 0 ? named : Object.keys(checks)).map((name) => {
+  const check = checks[name];
+  if (!check) throw new Error(`There is no check "${name}". Choose from: ${Object.keys(checks).join(', ')}.`);
+  return { name, check };
+});
 const failed: string[] = [];
 
-async function runInTurn(names: string[]): Promise<void> {
-  for (const name of names) {
-    const check = checks[name];
-    if (!check)
-      throw new Error(`There is no check "${name}". Choose from: ${Object.keys(checks).join(', ')}.`);
+async function takeChecks(): Promise<void> {
+  for (let next = waiting.shift(); next; next = waiting.shift()) {
+    const { name, check } = next;
     const began = Date.now();
     console.log(`\n== ${name}`);
     await check().catch(() => failed.push(name));
@@ -49,8 +52,6 @@ async function runInTurn(names: string[]): Promise<void> {
   }
 }
 
-// These use one core each, so they run beside the tests.
-const isStatic = (name: string): boolean => name === 'lint' || name === 'types';
-await Promise.all([runInTurn(chosen.filter(isStatic)), runInTurn(chosen.filter((name) => !isStatic(name)))]);
+await Promise.all([takeChecks(), takeChecks()]);
 console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nEvery check passed.');
 process.exitCode = failed.length > 0 ? 1 : 0;
