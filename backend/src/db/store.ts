@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
-import type { ChangeListener, Engine } from './engine';
+import type { ChangeListener, Engine, SchemaWording } from './engine';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
@@ -19,6 +19,7 @@ export interface Store {
   /** SQLite has one connection, so code inside a transaction must use that transaction's own `db`. */
   readonly db: Db;
   readonly engine: Engine['name'];
+  readonly wording: SchemaWording;
   readonly attachmentsDir: string;
   /** Runs reads that all see the database as it stood at one moment. */
   snapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
@@ -55,6 +56,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   return {
     db,
     engine: engine.name,
+    wording: engine.wording,
     attachmentsDir,
     snapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
     async announce(siteId) {

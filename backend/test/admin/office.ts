@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
 import { setPassword } from '../../src/accounts/accounts';
@@ -10,20 +8,11 @@ import { exportKind } from '../../src/admin/export/export-kind';
 import { importFile } from '../../src/admin/import/import-file';
 import { openStore } from '../../src/db/store';
 import { startServer } from '../../src/server';
+import { emptyDatabase } from '../support/database';
 import { organisation } from './organisation';
-import { fileOf, scratchPath } from './scratch';
+import { fileOf } from './scratch';
 
 const password = 'a long enough password';
-
-async function newDatabaseUrl() {
-  const cluster = process.env.TEST_POSTGRES_URL;
-  if (!cluster) return undefined;
-  const name = `admin_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(cluster);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
-  return Object.assign(new URL(cluster), { pathname: name }).href;
-}
 
 export async function signIn(url, email, secret = password) {
   let token;
@@ -57,10 +46,16 @@ export async function signIn(url, email, secret = password) {
 
 /** An empty store with the real server on it, and the administrator's commands. */
 export async function openOffice({ sqlite = false } = {}) {
-  const settings = { dataDir: scratchPath(), databaseUrl: sqlite ? undefined : await newDatabaseUrl() };
+  const { dataDir, databaseUrl, remove } = await emptyDatabase();
+  const settings = { dataDir, databaseUrl: sqlite ? undefined : databaseUrl };
   const store = await openStore(settings);
   const server = await startServer({ store, host: '127.0.0.1', port: 0, logLevel: 'silent' });
-  onTestFinished(() => server.close().then(() => store.close()));
+  onTestFinished(() =>
+    server
+      .close()
+      .then(() => store.close())
+      .then(remove),
+  );
   const loadFile = async (kind, path, options = {}) => (await importFile(store, kind, path, options)).tally;
 
   return {

@@ -12,6 +12,11 @@ const format = 'millwright-backup';
 const version = 1;
 const largestEntryBytes = 256 * 1024 * 1024;
 
+interface Manifest {
+  schemaVersion: number;
+  madeAt: string;
+}
+
 export interface ArchiveWriter {
   addJson(name: string, value: unknown): Promise<void>;
   addFile(name: string, path: string): Promise<void>;
@@ -25,7 +30,7 @@ export interface ArchiveEntry {
 
 export async function writeArchive(
   to: Writable,
-  manifest: object,
+  manifest: Manifest,
   fill: (archive: ArchiveWriter) => Promise<void>,
 ): Promise<void> {
   const tar = pack();
@@ -55,7 +60,7 @@ export async function writeArchive(
 /** Passes on each entry, and resolves only if the whole file proved sound. */
 export async function readArchive(
   path: string,
-  visit: { manifest(manifest: Record<string, unknown>): void; entry(entry: ArchiveEntry): Promise<void> },
+  visit: { manifest(manifest: Manifest): Promise<void>; entry(entry: ArchiveEntry): Promise<void> },
 ): Promise<void> {
   if (!(await stat(path)).isFile()) throw new Error(`${path} is not a file.`);
   const notABackup = new Error(`${path} is not a Millwright backup.`);
@@ -72,13 +77,13 @@ export async function readArchive(
       const { name, size = 0 } = content.header;
       if (size > largestEntryBytes || (entries === 0 && name !== 'manifest.json')) throw notABackup;
       if (entries === 0) {
-        const manifest = (await json(content)) as Record<string, unknown>;
+        const manifest = (await json(content)) as Manifest & Record<string, unknown>;
         if (manifest.format !== format) throw notABackup;
         if (manifest.version !== version)
           throw new Error(
             `${path} is in backup format ${manifest.version}; this Millwright reads format ${version}.`,
           );
-        visit.manifest(manifest);
+        await visit.manifest(manifest);
       } else if (name === 'end.json') expected = ((await json(content)) as { entries: number }).entries + 1;
       else await visit.entry({ name, content: content as AsyncIterable<Buffer> });
       entries += 1;

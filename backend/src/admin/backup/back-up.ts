@@ -4,7 +4,7 @@ import { relative, sep } from 'node:path';
 import { sql } from 'kysely';
 
 import { uploadPath } from '../../attachments/uploads';
-import { schemaVersion } from '../../db/migrate';
+import { migrations } from '../../db/migrate';
 import type { Store } from '../../db/store';
 import { type Db, type RecordRow, tableNames, type Tables } from '../../db/tables';
 import { readSites } from '../../records/read';
@@ -34,11 +34,12 @@ export async function backUp(store: Store, path: string): Promise<{ attachments:
     throw new Error(
       'The store is empty, so there is nothing to back up. Check MILLWRIGHT_DATA and DATABASE_URL.',
     );
+  const manifest = { schemaVersion: migrations.length, madeAt: new Date().toISOString() };
   const files: string[] = [];
   let attachments = 0;
 
   await writeWhole(path, (file) =>
-    writeArchive(file, { schemaVersion, madeAt: new Date().toISOString() }, async (archive) => {
+    writeArchive(file, manifest, async (archive) => {
       await store.snapshot(async (db) => {
         for (const table of tableNames) {
           let pages = 0;

@@ -7,10 +7,10 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 
 import { bulkInsert } from '../../db/bulk';
-import { schemaVersion } from '../../db/migrate';
+import { dropSchema, migrateTo, migrations } from '../../db/migrate';
 import { renewEpoch } from '../../db/organisation';
 import type { Store } from '../../db/store';
-import { type Db, tableNames, type Tables } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import { flushFolder } from '../../flush-folder';
 import { quoted } from '../cells/cell-problem';
 import { writeWhole } from '../write-whole';
@@ -21,14 +21,21 @@ async function claimEmptyStore(store: Store, db: Db): Promise<void> {
   await renewEpoch(db);
   if (await db.selectFrom('sites').select('id').limit(1).executeTakeFirst())
     throw new Error('The store is not empty. Restore into a new MILLWRIGHT_DATA folder, or a new database.');
-  for (const table of tableNames) await db.deleteFrom(table).execute();
   // Copying the attachments leaves the transaction idle for as long as it takes.
   if (store.engine === 'postgres') await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
 }
 
+/** Gives the store the tables that the backup was made from, and returns their names. */
+async function rebuildSchema(store: Store, db: Db, version: number): Promise<string[]> {
+  await dropSchema(db);
+  await migrateTo(db, store.wording, version);
+  await db.deleteFrom('organisation').execute();
+  return (await db.introspection.getTables()).map(({ name }) => name);
+}
+
 /** One transaction, which commits only once every file is on disk and the archive has proved whole. */
 export async function restore(store: Store, path: string): Promise<{ attachments: number }> {
-  const inserts = new Map(tableNames.map((table) => [table as string, bulkInsert(table)]));
+  const inserts = new Map<string, ReturnType<typeof bulkInsert>>();
   const created: string[] = [];
   let attachments = 0;
 
@@ -49,14 +56,15 @@ export async function restore(store: Store, path: string): Promise<{ attachments
     await store.db.transaction().execute(async (db) => {
       await claimEmptyStore(store, db);
       await readArchive(path, {
-        manifest(manifest) {
-          if (manifest.schemaVersion !== schemaVersion)
-            throw new Error(
-              `${path} was made by another version of Millwright. Restore it with that one, then upgrade.`,
-            );
+        async manifest({ schemaVersion }) {
+          if (schemaVersion > migrations.length)
+            throw new Error(`${path} was made by a newer Millwright. Upgrade Millwright, then restore it.`);
+          for (const table of await rebuildSchema(store, db, schemaVersion))
+            inserts.set(table, bulkInsert(table as keyof Tables));
         },
         entry: ({ name, content }) => load(db, name, content),
       });
+      await migrateTo(db, store.wording, migrations.length);
       await flushFolder(store.attachmentsDir);
       await renewEpoch(db);
     });
