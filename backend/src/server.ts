@@ -77,7 +77,7 @@ async function buildApp({
       api.setSerializerCompiler(() => (body) => JSON.stringify(body));
       requireSignIn(api, store);
       await aboutRoutes(api);
-      authRoutes(api, store);
+      await authRoutes(api, store);
       syncRoutes(api, store);
       workRoutes(api, store);
       await attachmentRoutes(api, store);

@@ -171,6 +171,13 @@ test('login hides which e-mails exist, and throttles one account without its col
   expect((await pull()).status).toBe(401);
 });
 
+test('signing out ends the token, even with an empty JSON body', async () => {
+  const { token } = (await (await login(emailOf('eddie'), password)).json()) as { token: string };
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  expect((await fetch(`${server.apiUrl}/auth/logout`, { method: 'POST', headers })).status).toBe(200);
+  expect((await fetch(`${server.apiUrl}/sync`, { headers })).status).toBe(401);
+});
+
 test('an upload is never overwritten, never active content, and limited in size', async () => {
   expect([
     (await upload('erin', 'photo', 'second')).status,

@@ -6,7 +6,7 @@ import { signIn } from '../accounts/sign-in';
 import type { Store } from '../db/store';
 import type { Api } from '../http/api';
 
-export function authRoutes(api: Api, store: Store): void {
+export async function authRoutes(api: Api, store: Store): Promise<void> {
   api.post(
     '/auth/login',
     {
@@ -16,12 +16,17 @@ export function authRoutes(api: Api, store: Store): void {
     (request) => signIn(store.db, request.body, request.ip),
   );
 
-  api.post(
-    '/auth/logout',
-    { schema: { summary: 'End this token', response: { 200: z.object({}) } } },
-    async (request) => {
-      await endSession(store, request.session);
-      return {};
-    },
-  );
+  await api.register(async (bodiless: Api) => {
+    // Scripts often name JSON on every request, and refusing the empty body would leave them signed in.
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+    bodiless.post(
+      '/auth/logout',
+      { schema: { summary: 'End this token', response: { 200: z.object({}) } } },
+      async (request) => {
+        await endSession(store, request.session);
+        return {};
+      },
+    );
+  });
 }
