@@ -1,3 +1,5 @@
+import { chmodSync, existsSync } from 'node:fs';
+
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -9,7 +11,10 @@ const watchEveryMs = 100;
 const cachedSqlCharacters = 200_000;
 
 export function openSqlite(file: string): Engine {
+  const isNew = !existsSync(file);
   const database = new Database(file, { timeout: busyTimeoutMs });
+  // It will hold password hashes, and its folder may be one that others can read. Its journal takes the same mode.
+  if (isNew && !database.memory) chmodSync(file, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   // Otherwise a statement that writes many rows keeps its undo log in a temporary file.

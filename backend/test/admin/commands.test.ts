@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
@@ -117,9 +118,11 @@ test('a backup taken during work restores whole, on either engine, and only into
   void run(office, ['backup', backup]).then((ended) => (result = ended));
   while (!result) await work().then(() => pause(20));
   expect(result).toMatchObject({ status: 0 });
-  expect(statSync(backup).mode & 0o777).toBe(0o600);
+  const onSqlite = await openOffice({ sqlite: true });
+  for (const secret of [backup, join(onSqlite.env.MILLWRIGHT_DATA, 'millwright.db')])
+    expect(statSync(secret).mode & 0o777).toBe(0o600);
 
-  for (const copy of [await openOffice(), await openOffice({ sqlite: true })]) {
+  for (const copy of [await openOffice(), onSqlite]) {
     await expect(restore(copy.store, fileOf(readFileSync(backup).subarray(0, -12)))).rejects.toThrow(
       /damaged/,
     );
