@@ -1,11 +1,11 @@
-type SystemError = NodeJS.ErrnoException & { address?: string; port?: number; hostname?: string };
+type SystemError = NodeJS.ErrnoException & { address?: string; port?: number };
 
 const causes: Record<string, (error: SystemError) => string> = {
   ENOENT: ({ path }) => `${path}: no such file or folder.`,
   EACCES: ({ path }) => `${path ?? 'That'}: permission denied.`,
   EISDIR: ({ path }) => `${path ?? 'That'} is a folder, not a file.`,
+  ENOTDIR: ({ path }) => `${path}: part of that path is a file, not a folder.`,
   ENOSPC: () => 'The disk is full.',
-  ENOTFOUND: ({ hostname }) => `There is no host named ${hostname}. Check --host or DATABASE_URL.`,
   ECONNREFUSED: ({ address, port }) =>
     `PostgreSQL at ${address}:${port} refused the connection. Check DATABASE_URL.`,
 };

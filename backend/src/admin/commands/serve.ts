@@ -1,3 +1,4 @@
+import { readSites } from '../../records/read';
 import { dataDir, trustedProxies, withStore } from '../settings';
 
 interface ServeOptions {
@@ -8,6 +9,8 @@ interface ServeOptions {
 }
 
 const signals = ['SIGINT', 'SIGTERM'] as const;
+const emptyStoreAdvice =
+  'The store is empty, so nobody can sign in. Import sites and users, or check MILLWRIGHT_DATA and DATABASE_URL.';
 
 async function runUntilSignal(server: { url: string; close(): Promise<void> }): Promise<void> {
   // The listeners stay, since npm passes on a Ctrl-C that the terminal has delivered already.
@@ -23,7 +26,8 @@ export async function serve({ demo, ...options }: ServeOptions): Promise<void> {
     return runUntilSignal(await serveDemo({ dataDir: dataDir(), ...options }));
   }
   const { startServer } = await import('../../server');
-  await withStore(async (store) =>
-    runUntilSignal(await startServer({ store, trustProxy: trustedProxies(), ...options })),
-  );
+  await withStore(async (store) => {
+    if ((await readSites(store.db)).length === 0) console.error(emptyStoreAdvice);
+    await runUntilSignal(await startServer({ store, trustProxy: trustedProxies(), ...options }));
+  });
 }
