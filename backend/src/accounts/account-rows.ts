@@ -2,8 +2,7 @@ import type { Write } from '@millwright/domain';
 
 import { forKeys } from '../db/bulk';
 import type { Db } from '../db/tables';
-
-export const normalEmail = (email: string): string => email.trim().toLowerCase();
+import { keyOf } from '../key-of';
 
 /** Keeps accounts and sign-ins in step with the user records among these writes. */
 export async function saveAccounts(
@@ -15,7 +14,7 @@ export async function saveAccounts(
   const users = writes.filter((write) => write.entity === 'user');
   const accounts = users.flatMap(({ id }) => {
     const email = emails[id];
-    return email ? { user_id: id, site_id: siteId, email: normalEmail(email), password_hash: null } : [];
+    return email ? { user_id: id, site_id: siteId, email: keyOf(email), password_hash: null } : [];
   });
   await forKeys(accounts, (some) =>
     db

@@ -3,8 +3,8 @@ import { hash } from '@node-rs/argon2';
 import { forKeys } from '../db/bulk';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
+import { keyOf } from '../key-of';
 import { lockSites } from '../records/write';
-import { normalEmail } from './account-rows';
 
 export interface Account {
   userId: string;
@@ -18,9 +18,9 @@ const accountColumns = ['user_id as userId', 'site_id as siteId', 'email'] as co
 export const listAccounts = (db: Db): Promise<Account[]> =>
   db.selectFrom('accounts').select(accountColumns).orderBy('email').execute();
 
-/** The map's keys are `normalEmail`s. */
+/** The map is keyed by `keyOf`. */
 export async function findAccounts(db: Db, emails: readonly string[]): Promise<Map<string, Account>> {
-  const accounts = await forKeys(emails.map(normalEmail), (some) =>
+  const accounts = await forKeys(emails.map(keyOf), (some) =>
     db.selectFrom('accounts').select(accountColumns).where('email', 'in', some),
   );
   return new Map(accounts.map((account) => [account.email, account]));

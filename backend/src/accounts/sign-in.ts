@@ -5,8 +5,8 @@ import { verify } from '@node-rs/argon2';
 
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';
+import { keyOf } from '../key-of';
 import { readRecord } from '../records/read';
-import { normalEmail } from './account-rows';
 import { hashPassword, normalPassword } from './accounts';
 import { startSession } from './sessions';
 import { LoginThrottle } from './throttle';
@@ -36,7 +36,7 @@ export async function signIn(
   address: string,
 ): Promise<LoginResponse> {
   // PostgreSQL refuses NUL even in a comparison.
-  const email = normalEmail(credentials.email.replaceAll('\0', '\uFFFD'));
+  const email = keyOf(credentials.email.replaceAll('\0', '\uFFFD'));
   const throttle = new LoginThrottle(db, email, address);
   await throttle.admit();
 

@@ -3,8 +3,9 @@ import type { NotNull, SelectQueryBuilder } from 'kysely';
 
 import { forKeys } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
+import { keyOf } from '../key-of';
 import { isPublished } from '../timeline/rows';
-import { naturalKey, parseRecord } from './rows';
+import { parseRecord } from './rows';
 
 type Stored = SelectQueryBuilder<Tables, 'records', { data: string }>;
 
@@ -100,13 +101,13 @@ export async function readSites(db: Db): Promise<Site[]> {
   return parseAll<'site'>(await stored(db, 'site').where('state', '=', 'live').execute());
 }
 
-/** Finds records by code, or jobs by number, at any site. The map's keys are `naturalKey`s. */
+/** Finds records by code, or jobs by number, at any site. The map is keyed by `keyOf`. */
 export async function findByKeys<E extends Entity>(
   db: Db,
   entity: E,
   keys: readonly string[],
 ): Promise<Map<string, { siteId: string; record: RecordOf<E> }>> {
-  const rows = await forKeys([...new Set(keys.map(naturalKey))], (some) =>
+  const rows = await forKeys([...new Set(keys.map(keyOf))], (some) =>
     stored(db, entity)
       .select(['site_id', 'natural_key'])
       .where('natural_key', 'in', some)

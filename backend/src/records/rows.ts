@@ -11,15 +11,13 @@ import {
 
 import { bulkInsert } from '../db/bulk';
 import type { RecordRow } from '../db/tables';
-
-/** The form in which codes and job numbers are compared. */
-export const naturalKey = (key: string): string => key.trim().toLowerCase();
+import { keyOf } from '../key-of';
 
 function naturalKeyOf({ entity, record }: Write): string | null {
   // Each site has its own copy of an SOP, under the same code.
   if (!record || entity === 'sop') return null;
   const key = entity === 'workOrder' ? record.number : 'code' in record ? record.code : undefined;
-  return key === undefined ? null : naturalKey(key);
+  return key === undefined ? null : keyOf(key);
 }
 
 /** An imported history is stored without the fields that it leaves blank, which would double its size. */

@@ -104,6 +104,7 @@ test('an asset with no tag gets one, once, and a new site gets every SOP', async
 test('rows that break a rule are refused by name, and nothing is written', async () => {
   const office = await loadedOffice();
   const refusals = [
+    ['sops', 'code,title,step\nOIL,Oil,Lock off\nOIL.,Oil,Drain', /Row 3, column code: "OIL." and "OIL"/],
     ['assets', 'code,parent\nHALL,FAN', /Row 2, column parent: .*cycle/],
     ['assets', 'code,parent\nCRANE,HALL', /CRANE would be at QUAY, and its parent HALL at MILL/],
     ['assets', 'code,site\nHALL,QUAY', /FAN would be at MILL, and its parent HALL at QUAY/],

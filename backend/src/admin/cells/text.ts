@@ -1,5 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
 
+import { keyOf } from '../../key-of';
 import { reject } from './cell-problem';
 
 const spreadsheetErrors = '#(?:N/A|NAME\\?|(?:REF|VALUE|DIV/0|NUM|NULL|SPILL|CALC|UNCALCULATED)!)$';
@@ -26,9 +27,6 @@ export function cleanText(cell: string): string {
   if (spreadsheetError.test(text)) reject(`holds the spreadsheet error ${text}`);
   return text.startsWith("'") && needsGuard.test(text) ? text.slice(1) : text;
 }
-
-/** The form in which codes, e-mails and references are compared. */
-export const keyOf = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
 
 /** The form in which column names and choices are compared: "Due at", "due_at" and "dueAt" are one. */
 export const wordKey = (text: string): string => keyOf(text).replace(/[^\p{L}\p{N}]/gu, '');

@@ -3,10 +3,10 @@ import { hash } from 'node:crypto';
 import { derivedId, type PastWork, type Site } from '@millwright/domain';
 
 import type { Db } from '../../db/tables';
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import type { Values } from '../cells/columns';
 import { instantOf } from '../cells/dates';
-import { keyOf } from '../cells/text';
 import type { Catalogue, Placed } from '../import/catalogue';
 import type { Row, Table } from '../import/table';
 import type { HistoryColumns } from '../kinds/histories';

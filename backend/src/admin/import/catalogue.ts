@@ -1,7 +1,7 @@
 import { type Entity, type RecordOf, type Site, type Write } from '@millwright/domain';
 
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
-import { keyOf } from '../cells/text';
 
 export interface Placed<E extends Entity> {
   siteId: string;

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { type Asset, timelineEntities } from '@millwright/domain';
 
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import { always, code, list, oneOf, tags, text, whenNew } from '../cells/columns';
-import { keyOf } from '../cells/text';
 import { importLimits } from '../import/limits';
 import type { Kind, Plan } from './kind';
 import {

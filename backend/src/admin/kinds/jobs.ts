@@ -12,10 +12,10 @@ import {
 } from '@millwright/domain';
 
 import type { Account } from '../../accounts/accounts';
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import { always, code, date, list, text, wholeNumber, whenNew } from '../cells/columns';
 import { instantOf, writtenDateOf } from '../cells/dates';
-import { keyOf } from '../cells/text';
 import type { Catalogue } from '../import/catalogue';
 import { importLimits } from '../import/limits';
 import type { Kind } from './kind';

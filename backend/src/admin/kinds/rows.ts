@@ -1,8 +1,8 @@
 import { compareText, type Entity, type RecordOf } from '@millwright/domain';
 
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import { code, type Columns, type Values, whenNew } from '../cells/columns';
-import { keyOf } from '../cells/text';
 import type { Catalogue, Placed } from '../import/catalogue';
 import type { Row } from '../import/table';
 import type { Outcome, Plan, Tally } from './kind';

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 
 import { derivedId, type Sop } from '@millwright/domain';
 
-import { keyOf } from '../cells/text';
+import { keyOf } from '../../key-of';
 import type { Catalogue } from '../import/catalogue';
 
 export type SopText = Pick<Sop, 'code' | 'title' | 'steps'>;

@@ -1,8 +1,9 @@
 import { limits } from '@millwright/domain';
 
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import { always, code, text, whenNew, yesNo } from '../cells/columns';
-import { keyOf } from '../cells/text';
+import { wordKey } from '../cells/text';
 import type { Catalogue } from '../import/catalogue';
 import { importLimits } from '../import/limits';
 import type { Row } from '../import/table';
@@ -40,6 +41,15 @@ function sopFrom(catalogue: Catalogue, sopCode: string, rows: Rows): SopText {
   };
 }
 
+/** A slip in one row's code would otherwise take that step out of its SOP unnoticed. */
+function refuseNearCode(codesSeen: Map<string, string>, sop: SopText): void {
+  const likeness = `${wordKey(sop.code)} ${sop.title}`;
+  const other = codesSeen.get(likeness);
+  if (other)
+    reject(`${quoted(sop.code)} and ${quoted(other)} have one title and differ only in punctuation`, 'code');
+  codesSeen.set(likeness, sop.code);
+}
+
 export const sops: Kind<typeof columns> = {
   name: 'sops',
   about: 'Procedures and inspection checklists, a row per step, shared by every site',
@@ -59,10 +69,12 @@ export const sops: Kind<typeof columns> = {
     }
 
     const copies = sopCopies(catalogue);
+    const codesSeen = new Map<string, string>();
     for (const group of byCode.values()) {
       const { number, values, rejected } = group[0] as Rows[number];
       try {
         const sop = sopFrom(catalogue, values.code, group);
+        refuseNearCode(codesSeen, sop);
         const changed = allSites.filter(({ siteId }) => copies.put(siteId, sop)).length > 0;
         tally[!catalogue.find('sop', sop.code) ? 'added' : changed ? 'updated' : 'unchanged'] += 1;
       } catch (thrown) {

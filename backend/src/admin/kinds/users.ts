@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { compareText, type User } from '@millwright/domain';
 
+import { keyOf } from '../../key-of';
 import { quoted, reject } from '../cells/cell-problem';
 import { always, checked, oneOf, price, text, whenNew, yesNo } from '../cells/columns';
-import { keyOf } from '../cells/text';
 import { importLimits } from '../import/limits';
 import type { Kind } from './kind';
 import { eachRow, optional, remark, required, siteColumn, siteFor } from './rows';

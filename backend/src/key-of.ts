@@ -1,0 +1,2 @@
+/** The form in which codes, job numbers, e-mails and references are compared. */
+export const keyOf = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
