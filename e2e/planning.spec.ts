@@ -99,7 +99,11 @@ test('a supervisor creates, assigns and cancels a job, and decides requests', as
   await button(page, 'Back').click();
   await expect(page.getByText('No requests to decide')).toBeVisible();
   await page.setViewportSize({ width: 1280, height: 800 });
-  await page.getByRole('radio', { name: 'Overrides 1' }).click();
+  await sam.visit('/');
+  await expect(button(page, /to answer|to assign/)).toHaveCount(0);
+  await sam.screenshot('home-supervisor-tablet');
+  await button(page, /1 scan override to decide/).click();
+  await expect(page.getByRole('radio', { name: 'Overrides 1' })).toBeChecked();
   await sam.screenshot('planning-tablet');
   await button(page, /Override asked by Erin Walsh/).click();
   await expect(page.getByText(/Tag is missing/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { siteClock } from '@millwright/domain';
+import { can, siteClock } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useNow } from '@/src/hooks/use-now';
 import { CountTiles } from './count-tiles';
 import { SyncPill } from './sync-pill';
+import { WaitingForDecision } from './waiting-for-decision';
 import { WorkingNow } from './working-now';
 
 /** These have a tile of their own above the list. */
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactElement {
       <CountTiles now={now} />
       <Button icon="scan" label={t('scan')} onPress={() => router.navigate('/scan')} />
       <WorkingNow />
+      {can(user.role, 'supervise') && <WaitingForDecision />}
       <ModuleRows modules={menuModules(user.role).filter(({ key }) => !tiled.includes(key))} />
     </Screen>
   );
