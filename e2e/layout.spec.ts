@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { change } from '../domain/test/support/intents';
 import { seedBusySite } from './support/busy-site';
 import { CompletionScreens } from './support/completion-screens';
 import { expect, test } from './support/fixtures';
@@ -52,7 +53,9 @@ test('every screen, for every role, is accessible and fits a phone', async ({ ph
 
 test('a job is completed at 320 dp with 200% text, with room to scroll and its warnings in view', async ({
   phone,
+  server,
 }) => {
+  await server.push('eddie', change('asset.update', { id: 'pump', status: 'down' }));
   const size = { width: 320, height: 568 };
   const erin = await phone('erin', { path: '/job/job1', size, fontScale: 2 });
   const { page } = erin;
@@ -89,6 +92,7 @@ test('a job is completed at 320 dp with 200% text, with room to scroll and its w
   await expectRoom('Confirm the asset');
   await erin.typeTag('TAG-PUMP');
   await expectRoom('Review and sign');
+  await page.getByRole('radio', { name: /^Since reported/ }).click();
 
   // A keyboard or a turn of the phone must not replace the button in the middle of a signing.
   const sign = await screens.button('Sign and complete').elementHandle();
@@ -96,4 +100,8 @@ test('a job is completed at 320 dp with 200% text, with room to scroll and its w
   await expect(screens.text('Goes to a supervisor for approval')).toBeVisible();
   await sign!.click();
   await screens.expectReceived();
+
+  await erin.screenshot('done-still-down');
+  await screens.button('Mark running').click();
+  await expect.poll(async () => (await server.records('riv')).get('asset', 'pump')?.status).toBe('active');
 });

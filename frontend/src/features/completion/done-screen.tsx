@@ -20,6 +20,7 @@ import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
 import { useDelivery } from '@/src/data/use-delivery';
 import { useList } from '@/src/data/use-records';
+import { StatusCard } from '@/src/features/assets/detail/status-card';
 import { HistoryTiles } from '@/src/features/histories/history-tiles';
 import { useJobSheet } from '@/src/features/histories/use-job-sheet';
 import { jobNumber } from '@/src/features/jobs/job-look';
@@ -42,6 +43,8 @@ export function DoneScreen(): ReactElement {
 function Done({ job, asset, history, signed }: StepProps): ReactElement {
   const { t } = useTranslation('completion');
   const delivery = useDelivery(job.id);
+  // The card stays once the asset is marked running, to show that it was.
+  const [leftDown] = useState(asset.status === 'down');
   const stuck = delivery === 'refused' || delivery === 'held';
   const returned = history?.status === 'rejected';
   if (!signed && !stuck && !returned) return <Redirect href={`/job/${job.id}`} />;
@@ -70,6 +73,11 @@ function Done({ job, asset, history, signed }: StepProps): ReactElement {
         <DeliverySteps delivery={delivery} history={history} />
       )}
       <AttentionNotice recordId={job.id} />
+      {leftDown && (
+        <Section title={t('done.running')}>
+          <StatusCard asset={asset} />
+        </Section>
+      )}
       {history && outcome === 'complete' && <RecordLinks history={history} />}
       <NextOnAsset asset={asset} jobId={job.id} />
     </Screen>

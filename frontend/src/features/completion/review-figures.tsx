@@ -9,6 +9,7 @@ import { Text } from '@/src/components/text';
 import { useEngine } from '@/src/data/use-engine';
 import { useFormat } from '@/src/data/use-format';
 import { useList } from '@/src/data/use-records';
+import { useIsLargeText } from '@/src/hooks/use-is-large-text';
 import { spacing, type Tone } from '@/src/theme/tokens';
 import { timeByPerson, type CountedTime } from './crew-time';
 
@@ -83,15 +84,16 @@ interface LineProps {
   testID?: string;
 }
 
-/** As on a receipt, a long name wraps and its amount stays in the column. */
+/** As on a receipt, a long name wraps and its amount stays in the column. Large text leaves room for one column. */
 function Line({ label, value, tone, details = [], testID }: LineProps): ReactElement {
+  const inColumns = !useIsLargeText();
   return (
     <Box accessible testID={testID}>
-      <Box style={styles.line}>
-        <Text tone="neutral" style={styles.label}>
+      <Box style={inColumns && styles.line}>
+        <Text tone="neutral" style={[styles.label, inColumns && styles.firstColumn]}>
           {label}
         </Text>
-        <Text variant="strong" tone={tone} style={styles.value}>
+        <Text variant="strong" tone={tone} style={inColumns && styles.secondColumn}>
           {value}
         </Text>
       </Box>
@@ -107,6 +109,7 @@ function Line({ label, value, tone, details = [], testID }: LineProps): ReactEle
 const styles = StyleSheet.create({
   card: { gap: 10 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  label: { flex: 1, minWidth: 0, fontSize: 15 },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  label: { fontSize: 15 },
+  firstColumn: { flex: 1, minWidth: 0 },
+  secondColumn: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -37,7 +37,7 @@ export function JobHero({ editor, job, asset }: JobHeroProps): ReactElement {
         title={job.description}
         pill={jobPill(job)}
         aside={
-          <Inline>
+          <Inline style={styles.standing}>
             {asset?.status === 'down' && <StatusPill label={t('assetDown')} tone="red" />}
             <Text variant="caption" tone={due.tone}>
               {t('priority', { priority: job.priority })} · {due.words}
@@ -63,4 +63,4 @@ export function JobHero({ editor, job, asset }: JobHeroProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ crew: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ standing: { flexShrink: 1 }, crew: { paddingTop: spacing.sm } });

@@ -114,10 +114,10 @@ export function JobView({ editor, job, timer }: JobViewProps): ReactElement {
           <TimerTile {...{ job, timer, hasWarnings }} />
           <DowntimeTile {...{ editor, job, asset }} />
         </Columns>
+        <OriginalRequest job={job} />
         <TasksSection {...{ editor, readOnly, showMissing, firstMissingRef }} />
         <Later>
           <PartsSection {...{ editor, readOnly }} assetId={job.assetId} />
-          <OriginalRequest job={job} />
           {/* Until approval the crew can still add and correct their own time. */}
           <TimeSection editor={editor} readOnly={readOnly && job.status !== 'completed'} />
           <FilesSection {...{ editor, readOnly }} />

@@ -120,6 +120,7 @@ export const completion = {
     toApproveHint: 'A supervisor reviews it next',
     approved: 'Approved by {{name}}',
     openJob: 'Open the job',
+    running: 'Is it running again?',
     next: 'Next on this asset',
     more: '{{count}} open',
     nothingNext: 'No other open work on {{asset}}.',
