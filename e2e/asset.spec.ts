@@ -156,10 +156,13 @@ test("the history pages, searches, opens from a figure, prints and takes in a co
   await nina.screenshot('asset-filtered');
   for (const end of ['From', 'To']) await page.getByRole('button', { name: `Remove filter: ${end}` }).click();
 
+  await server.push('nina', logRequest());
+  await expect(rows(page).filter({ hasText: 'Requested by you' })).toBeVisible();
   await page.getByRole('button', { name: 'Share history as a PDF' }).click();
   const printed = page.locator('iframe#print-frame');
   await expect(printed).toHaveAttribute('srcdoc', /Repair 143/);
   expect(await printed.getAttribute('srcdoc')).not.toContain('<b>collapsed');
+  expect(await printed.getAttribute('srcdoc')).toContain('Requested by Nina Novak');
 
   await page.getByRole('searchbox').fill('bearing');
   await expect(rows(page)).toHaveText([/Repair 130/]);

@@ -25,3 +25,7 @@ export function costOf(
   );
   return { labourCost, partsCost, cost: toMoney(sum([labourCost, partsCost])) };
 }
+
+/** An import with no cost column gives zero, which is not a cost of nothing. */
+export const hasKnownCost = ({ imported, cost }: { imported?: boolean; cost: Decimal }): boolean =>
+  !imported || !Big(cost).eq(0);

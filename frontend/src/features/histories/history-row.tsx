@@ -1,4 +1,4 @@
-import { assetLabel, type WorkHistory } from '@millwright/domain';
+import { assetLabel, hasKnownCost, type WorkHistory } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { Row } from '@/src/components/row';
 import { useDelivery } from '@/src/data/use-delivery';
@@ -34,7 +34,7 @@ export function HistoryRow({ history, onPress, selected, remark }: HistoryRowPro
       subtitle={dotted([name, asset && assetLabel(asset)])}
       note={warning ?? nameOf(history.completedBy)}
       noteTone={delivery === 'refused' ? 'red' : warning ? 'amber' : undefined}
-      figure={format.money(history.cost)}
+      figure={hasKnownCost(history) && format.money(history.cost)}
       figureCaption={format.day(history.completedAt)}
       chevron={false}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import type { WorkHistory } from '@millwright/domain';
+import { hasKnownCost, type WorkHistory } from '@millwright/domain';
 import type { ReactElement } from 'react';
 import { Columns } from '@/src/components/columns';
 import { FigureTile } from '@/src/components/figure-tile';
@@ -7,6 +7,7 @@ import { useWording } from './use-wording';
 export function HistoryTiles({ history }: { history: WorkHistory }): ReactElement {
   const { t, format } = useWording();
   const { imported, minutes } = history;
+  const costed = hasKnownCost(history);
   const split = { labour: format.money(history.labourCost), parts: format.money(history.partsCost) };
   const labour =
     minutes > 0 ? t('record.labourTime', { time: format.minutes(minutes) }) : t('record.noLabour');
@@ -14,8 +15,12 @@ export function HistoryTiles({ history }: { history: WorkHistory }): ReactElemen
     <Columns>
       <FigureTile
         label={t('record.cost')}
-        value={format.money(history.cost)}
-        caption={imported ? t('record.costImported') : t('record.costSplit', split)}
+        value={costed ? format.money(history.cost) : '–'}
+        caption={
+          imported
+            ? t(costed ? 'record.costImported' : 'record.noCostImported')
+            : t('record.costSplit', split)
+        }
         testID="history-cost"
       />
       <FigureTile

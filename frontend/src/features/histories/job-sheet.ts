@@ -1,4 +1,4 @@
-import { assetLabel, type HistoryDetail, type Site } from '@millwright/domain';
+import { assetLabel, hasKnownCost, type HistoryDetail, type Site } from '@millwright/domain';
 import type { Pill } from '@/src/components/status-pill';
 import { dotted } from '@/src/components/dotted';
 import type { PdfBlock, PdfPage } from '@/src/features/pdf/pdf-page';
@@ -116,7 +116,7 @@ export function jobSheet(wording: Wording, history: HistoryDetail, printing: Pri
       {
         kind: 'figures',
         figures: [
-          { label: t('record.cost'), value: format.money(history.cost) },
+          hasKnownCost(history) && { label: t('record.cost'), value: format.money(history.cost) },
           !imported && { label: t('pdf.labour'), value: format.money(history.labourCost) },
           !imported && { label: t('record.parts'), value: format.money(history.partsCost) },
           {

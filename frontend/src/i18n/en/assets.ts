@@ -124,6 +124,7 @@ export const assets = {
     partUse_one: '{{name}} · once',
     partUse_other: '{{name}} · {{count, number}} times',
   },
+  links: 'More on this asset',
   history: {
     title: 'History',
     ownTitle: 'Your requests and inspections',

@@ -57,6 +57,7 @@ export const histories = {
     cost: 'Cost',
     costSplit: 'Labour {{labour}}\nParts {{parts}}',
     costImported: 'One imported total',
+    noCostImported: 'None was imported',
     downtime: 'Downtime',
     extraDowntime: 'Extra downtime',
     labourTime: '{{time}} of labour',

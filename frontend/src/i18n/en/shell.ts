@@ -16,7 +16,7 @@ export const shell = {
     request: { title: 'Work request', short: 'Report', about: 'Report a fault' },
     inspection: { title: 'Inspection', short: 'Inspect', about: 'Go through an asset’s checklist' },
     meters: { title: 'Meter reading', short: 'Meters', about: 'Hours, cycles, distance' },
-    histories: { title: 'Histories', short: 'Histories', about: 'Search completed work' },
+    histories: { title: 'Histories', short: 'Histories', about: 'Look back at completed work' },
     assets: { title: 'Assets', short: 'Assets', about: 'Find equipment and its warnings' },
     requests: { title: 'My requests', short: 'Requests', about: 'What became of your reports' },
     transactions: { title: 'Transactions', short: 'Stock', about: 'Issue and receipt spares' },

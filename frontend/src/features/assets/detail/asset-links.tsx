@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/src/components/chip';
 import type { IconName } from '@/src/components/icon';
 import { Inline } from '@/src/components/inline';
+import { Section } from '@/src/components/section';
 import { useMe } from '@/src/data/use-me';
 import { useList, useRecord } from '@/src/data/use-records';
 
@@ -27,10 +28,12 @@ export function AssetLinks({ asset }: { asset: Asset }): ReactElement | null {
   if (links.length === 0) return null;
 
   return (
-    <Inline>
-      {links.map(([icon, label, screen]) => (
-        <Chip key={icon} icon={icon} label={label} onPress={() => router.push(screen)} />
-      ))}
-    </Inline>
+    <Section title={t('links')}>
+      <Inline>
+        {links.map(([icon, label, screen]) => (
+          <Chip key={icon} icon={icon} label={label} onPress={() => router.push(screen)} />
+        ))}
+      </Inline>
+    </Section>
   );
 }

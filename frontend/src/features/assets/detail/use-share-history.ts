@@ -25,7 +25,9 @@ export function useShareHistory(
   const { t } = useTranslation('assets');
   const { api, engine } = useAccount();
   const { user, site } = useMe();
-  const format = useFormat();
+  const onScreen = useFormat();
+  // Others read the page, so nobody on it is "you".
+  const format = { ...onScreen, personName: onScreen.fullName };
   const { share, busy } = useSharePdf();
 
   async function fetchRun(): Promise<ServerRun> {
@@ -73,9 +75,9 @@ export function useShareHistory(
 
   async function build(timeline: Timeline): Promise<PdfPage> {
     const whole = timeline.reach === 'all' && !timeline.skipsNewer;
-    const onScreen = [...timeline.entries, ...timeline.beyond];
+    const loaded = [...timeline.entries, ...timeline.beyond];
     const run = whole || timeline.offline ? undefined : await fetchRun();
-    const { entries } = mergeTimeline(run, onScreen, () => true);
+    const { entries } = mergeTimeline(run, loaded, () => true);
     const capped = entries.length > mostRows || run?.complete === false;
     const conditions = filterLabels(filter, { records: engine.records, format, timeZone: site.timeZone });
     const filters = dotted([filter.q && `"${filter.q}"`, ...conditions.map(({ label }) => label)]);

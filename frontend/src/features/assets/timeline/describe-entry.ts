@@ -1,4 +1,4 @@
-import { compare, foldText, isRepair, type TimelineEntry } from '@millwright/domain';
+import { foldText, hasKnownCost, isRepair, type TimelineEntry } from '@millwright/domain';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/src/components/icon';
 import type { Format } from '@/src/data/format';
@@ -37,9 +37,8 @@ function partsUsed({ parts }: HistoryEntry, format: Format): string {
   return count > 0 ? t('entry.moreParts', { parts: named, count }) : named;
 }
 
-/** An import with no cost column gives zero, which is not a cost of nothing. */
 export const costOfEntry = (entry: TimelineEntry, format: Format): string =>
-  isHistory(entry) && !(entry.imported && compare(entry.cost, '0') === 0) ? format.money(entry.cost) : '';
+  isHistory(entry) && hasKnownCost(entry) ? format.money(entry.cost) : '';
 
 function describeHistory(history: HistoryEntry, format: Format): EntryWords {
   const { description, downtimeMinutes, engineerIds, completedBy, number, reference } = history;
