@@ -37,10 +37,10 @@ export async function signIn(
 ): Promise<LoginResponse> {
   // PostgreSQL refuses NUL even in a comparison.
   const email = keyOf(credentials.email.replaceAll('\0', '\uFFFD'));
-  const throttle = new LoginThrottle(db, email, address);
+  const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+  const throttle = new LoginThrottle(db, email, address, account?.password_hash ?? '');
   await throttle.admit();
 
-  const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
   const decoy = await (decoyHash ??= hashPassword(randomUUID()));
   const passwordHash = account?.password_hash ?? decoy;
   const matches = await verify(passwordHash, normalPassword(credentials.password));

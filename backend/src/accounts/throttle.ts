@@ -29,9 +29,11 @@ export class LoginThrottle {
     private readonly db: Db,
     email: string,
     address: string,
+    passwordHash: string,
   ) {
-    this.pair = subjectOf('pair', email, address);
-    this.email = subjectOf('email', email);
+    // A new password starts a new count, so that whoever forgot the old one need not wait as well.
+    this.pair = subjectOf('pair', email, passwordHash, address);
+    this.email = subjectOf('email', email, passwordHash);
     this.address = subjectOf('address', address);
   }
 

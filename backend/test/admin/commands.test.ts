@@ -9,6 +9,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { directHistory, newId } from '../../../domain/test/support/intents';
+import { setPassword } from '../../src/accounts/accounts';
 import { restore } from '../../src/admin/backup/restore';
 import { loadedOffice, openOffice, signIn } from './office';
 import { organisation } from './organisation';
@@ -65,6 +66,17 @@ test('an administrator sets a password, prints labels and serves', async () => {
   );
   server.kill('SIGTERM');
   expect(await once(server, 'exit')).toEqual([0, null]);
+});
+
+test('a new password lets in a user who was throttled for forgetting the old one', async () => {
+  const office = await loadedOffice();
+  const guess = () => signIn(office.url, 'ada@example.org', 'forgotten');
+  await office.signIn('ada@example.org');
+  await Promise.allSettled(Array.from({ length: 10 }, guess));
+  await expect(guess()).rejects.toThrow(/429/);
+
+  await setPassword(office.store, 'ada@example.org', 'a new password');
+  await expect(signIn(office.url, 'ada@example.org', 'a new password')).resolves.toBeDefined();
 });
 
 test('a killed import shows nothing, and the next one clears it away', async () => {
