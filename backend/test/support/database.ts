@@ -14,10 +14,10 @@ async function administer(statement: string) {
 }
 
 /** An empty data folder and, when the tests run on PostgreSQL, an empty database. */
-export async function emptyDatabase() {
+export async function emptyDatabase(postgresOptions = '') {
   const dataDir = await mkdtemp(join(tmpdir(), 'millwright-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (postgresUrl) await administer(`create database ${name}`);
+  if (postgresUrl) await administer(`create database ${name} ${postgresOptions}`);
   return {
     dataDir,
     databaseUrl: postgresUrl && Object.assign(new URL(postgresUrl), { pathname: name }).href,
