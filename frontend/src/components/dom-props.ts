@@ -1,5 +1,5 @@
 import type { CSSProperties, HTMLAttributes } from 'react';
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import type { ElementProps } from './element-props';
 
 /** In react-native-web, calling `StyleSheet` resolves styles to class names and what is left inline. */
@@ -11,7 +11,12 @@ const resolve = StyleSheet as unknown as (styles: unknown) => [string, CSSProper
  */
 export function domProps(
   baseClass: string,
-  { style, testID, accessible: _, ...rest }: Omit<ElementProps, 'style'> & { style?: StyleProp<TextStyle> },
+  {
+    style,
+    testID,
+    accessible: _,
+    ...rest
+  }: Omit<ElementProps, 'style'> & { style?: StyleProp<ViewStyle | TextStyle> },
 ): HTMLAttributes<HTMLElement> {
   const [classes, inline] = resolve([style]);
   return Object.assign(rest as HTMLAttributes<HTMLElement>, {
