@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextVariant } from '@/src/components/text';
 import type { Tone } from '@/src/theme/tokens';
+import { everySecond, secondMs } from './every-second';
 
 interface TimerDigitsProps {
   /** Left out, the digits stand still at `baseMs`. */
@@ -13,8 +14,6 @@ interface TimerDigitsProps {
   variant?: TextVariant;
   tone?: Tone;
 }
-
-const secondMs = 1000;
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -33,20 +32,7 @@ export function TimerDigits({
   const [now, setNow] = useState(Date.now);
   const startMs = startAt === undefined ? undefined : Date.parse(startAt);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (startMs === undefined) return undefined;
-      let next: ReturnType<typeof setTimeout>;
-      const tick = (): void => {
-        const moment = Date.now();
-        setNow(moment);
-        // Waking as the shown second turns keeps a slow frame from skipping one.
-        next = setTimeout(tick, secondMs - ((baseMs + Math.max(0, moment - startMs)) % secondMs));
-      };
-      tick();
-      return () => clearTimeout(next);
-    }, [startMs, baseMs]),
-  );
+  useFocusEffect(useCallback(() => (startMs === undefined ? undefined : everySecond(setNow)), [startMs]));
 
   return (
     <Text variant={variant} tone={tone} style={styles.digits}>
