@@ -13,6 +13,7 @@ const onPostgres = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'backend/test/support/bundle-programs.ts',
     projects: [
       { test: { name: 'domain', include: ['domain/test/**/*.test.ts'], isolate: false, ...patience } },
       { test: { name: 'backend', ...backend } },

@@ -2,12 +2,11 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
-
-import manifest from '../package.json' with { type: 'json' };
+import { bundleForNode } from './bundle-for-node';
 import { run } from './run';
 
 const sharedSources = ['package-lock.json', 'scripts/build.ts', 'domain/src'];
+const serverSources = ['scripts/bundle-for-node.ts', 'backend/src'];
 const notAppSource = /^(test|node_modules|android|ios|dist|\..*|expo-env\.d\.ts|.*\.tsbuildinfo)$/;
 const appSources = readdirSync('frontend')
   .filter((name) => !notAppSource.test(name))
@@ -41,19 +40,11 @@ async function buildIfStale(
 
 async function buildServer(): Promise<void> {
   rmSync('dist/server', { recursive: true, force: true });
-  await build({
+  await bundleForNode({
     entryPoints: ['backend/src/cli.ts'],
     outdir: 'dist',
     chunkNames: 'server/[name]-[hash]',
-    bundle: true,
     splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    // The package's only dependencies are the native modules, which cannot be bundled.
-    external: Object.keys(manifest.dependencies),
-    // The CommonJS libraries in the bundle load Node's own modules with `require`.
-    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
   });
 }
 
@@ -65,6 +56,6 @@ async function buildApp(): Promise<void> {
 // `npm ci` runs this as `prepare`. When our own scripts install, they build afterwards themselves.
 if (!process.env.MILLWRIGHT_BUILD_LATER) {
   const appSettings = [process.env.MILLWRIGHT_API_URL, process.env.SENTRY_DSN];
-  await buildIfStale('server', [...sharedSources, 'backend/src'], [], buildServer);
+  await buildIfStale('server', [...sharedSources, ...serverSources], [], buildServer);
   await buildIfStale('app', [...sharedSources, ...appSources], appSettings, buildApp);
 }

@@ -4,9 +4,8 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, inject, onTestFinished, test } from 'vitest';
 
 import { directHistory, newId } from '../../../domain/test/support/intents';
 import { setPassword } from '../../src/accounts/accounts';
@@ -15,10 +14,10 @@ import { loadedOffice, openOffice, signIn } from './office';
 import { organisation } from './organisation';
 import { fileOf, scratchPath } from './scratch';
 
-const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+const cli = join(inject('programs'), 'cli.js');
 
 function start({ env }, args) {
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, ...args], {
+  const child = spawn(process.execPath, [cli, ...args], {
     env: { ...process.env, ...env },
   });
   onTestFinished(() => void child.kill('SIGKILL'));

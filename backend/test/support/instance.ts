@@ -1,5 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { inject } from 'vitest';
 
 /** The server in a process of its own, which can be killed. */
 export async function startInstance({
@@ -9,9 +12,7 @@ export async function startInstance({
   dataDir: string;
   databaseUrl?: string;
 }) {
-  const child = fork(new URL('instance-main.ts', import.meta.url), [dataDir, databaseUrl], {
-    execArgv: ['--import', 'tsx'],
-  });
+  const child = fork(join(inject('programs'), 'instance.js'), [dataDir, databaseUrl]);
   const exited = once(child, 'exit');
   const [apiUrl] = await Promise.race([
     once(child, 'message'),
