@@ -95,3 +95,13 @@ export async function readArchive(
   }
   if (entries !== expected) throw entries === 0 ? notABackup : damaged;
 }
+
+/** Reads no further than the manifest. */
+export function isArchive(path: string): Promise<boolean> {
+  const found = new Error('It has a manifest.');
+  const stop = (): Promise<never> => Promise.reject(found);
+  return readArchive(path, { manifest: stop, entry: stop }).then(
+    () => true,
+    (reason: unknown) => reason === found,
+  );
+}

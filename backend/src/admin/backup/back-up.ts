@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 
 import { sql } from 'kysely';
@@ -9,7 +9,7 @@ import type { Store } from '../../db/store';
 import { type Db, type RecordRow, tableNames, type Tables } from '../../db/tables';
 import { readSites } from '../../records/read';
 import { writeWhole } from '../write-whole';
-import { writeArchive } from './archive';
+import { isArchive, writeArchive } from './archive';
 
 const rowsPerEntry = 1000;
 
@@ -34,6 +34,9 @@ export async function backUp(store: Store, path: string): Promise<{ attachments:
     throw new Error(
       'The store is empty, so there is nothing to back up. Check MILLWRIGHT_DATA and DATABASE_URL.',
     );
+  const existing = statSync(path, { throwIfNoEntry: false });
+  if (existing?.isFile() && existing.size > 0 && !(await isArchive(path)))
+    throw new Error(`${path} exists, and is not a Millwright backup. Choose another name.`);
   const manifest = { schemaVersion: migrations.length, madeAt: new Date().toISOString() };
   const files: string[] = [];
   let attachments = 0;
