@@ -89,6 +89,18 @@ test('an update keeps missing columns and clears empty cells, and a dry run writ
   expect(await office.dump('assets')).toBe(organisation.assets.replace('Roof', ''));
 });
 
+test('a misspelt column is refused, where any other extra column is passed over', async () => {
+  const office = await loadedOffice();
+  await expect(office.load('users', 'email,actve\nbo@example.org,no')).rejects.toThrow(
+    '--map "actve=active"',
+  );
+  await expect(office.load('assets', 'code,Tag\nFAN,T-9')).rejects.toThrow('--map "Tag=tags"');
+  expect(await office.load('assets', 'code,Tag\nFAN,T-9', { map: ['Tag=tags'] })).toMatchObject({
+    updated: 1,
+  });
+  expect(await office.load('assets', 'code,size,suite\nFAN,large,4')).toMatchObject({ unchanged: 1 });
+});
+
 test('an asset with no tag gets one, once, and a new site gets every SOP', async () => {
   const office = await loadedOffice();
   await office.load('sites', 'code,name,timeZone,currency\nNEW,New,utc,eur');

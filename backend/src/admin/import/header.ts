@@ -86,6 +86,27 @@ function choose(candidates: Candidate[], kindName: string, wanted: string | unde
   return best;
 }
 
+/** A shorter name is one letter from too many other words, as sop is from shop. */
+const shortestMisspelt = 6;
+
+function isSlipFor(heading: string, name: string): boolean {
+  const [short = '', long = ''] = [wordKey(heading), wordKey(name)].sort((a, b) => a.length - b.length);
+  if (long.length !== short.length + 1) return false;
+  if (name.length < shortestMisspelt) return long === `${short}s`;
+  return [...long].some((_, place) => long.slice(0, place) + long.slice(place + 1) === short);
+}
+
+/** Passed over like any extra column, a misspelt one would leave a warning out, or a leaver active. */
+function refuseSlips(unknownHeadings: string[], absentNames: string[]): void {
+  for (const heading of unknownHeadings) {
+    const name = absentNames.find((absent) => isSlipFor(heading, absent));
+    if (name)
+      throw new Error(
+        `The column ${quoted(heading)} looks like ${name}. If it is, add --map ${quoted(`${heading}=${name}`)}. If not, rename it.`,
+      );
+  }
+}
+
 export async function findHeader(
   sheets: readonly Sheet[],
   kind: { name: string; columns: Columns },
@@ -114,13 +135,14 @@ export async function findHeader(
     if (!headings.some((heading) => headingKey(heading) === headingKey(theirs)))
       throw new Error(`--map names ${quoted(theirs)}, but the file has no such column. ${found}`);
   }
-  const missing = Object.keys(kind.columns).filter(
-    (name) => kind.columns[name]?.need === 'always' && !places.has(name),
-  );
+  const absent = Object.keys(kind.columns).filter((name) => !places.has(name));
+  const missing = absent.filter((name) => kind.columns[name]?.need === 'always');
   if (missing.length > 0)
     throw new Error(
       `The file has no column named ${missing.join(' or ')}. ${found} ` +
         `Rename a column, or add --map "Their column=${missing[0]}".`,
     );
+  const unknown = headings.filter((_, place) => !names[place]);
+  refuseSlips(unknown, absent);
   return { sheet, rowNumber, headings, places };
 }

@@ -31,8 +31,10 @@ export async function eachRow<C extends Columns>(
   }
 }
 
+const neededWhenNew = 'is needed, since the row matches nothing stored and would add a record';
+
 export const required = <T>(value: T | null | undefined, column: string): T =>
-  value ?? reject('is needed for a new record', column);
+  value ?? reject(neededWhenNew, column);
 
 /** For a value that a record can do without: a missing column keeps it, and an empty cell clears it. */
 export const optional = <T>(given: T | null | undefined, stored: T | undefined): T | undefined =>
@@ -53,7 +55,7 @@ export function siteFor(
     reject(
       `it exists already at ${catalogue.site(storedAt).code}. To move it, give its new site in a site column`,
     );
-  return storedAt ?? site?.id ?? reject('is needed for a new record. Fill it in, or add --site CODE', 'site');
+  return storedAt ?? site?.id ?? reject(`${neededWhenNew}. Fill it in, or add --site CODE`, 'site');
 }
 
 /** A record that a cell refers to, which must be at the site that --site names. */
