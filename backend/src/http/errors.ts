@@ -27,6 +27,13 @@ function explain(error: FastifyError | ApiError, request: FastifyRequest): ApiEr
       `This request can be at most ${request.routeOptions.bodyLimit / 1024} kB.`,
     );
   }
+  if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return new ApiError(
+      415,
+      'invalid',
+      'Set Content-Type to application/json, or for a file to multipart/form-data.',
+    );
+  }
   if (statusCode < 500) return new ApiError(statusCode, 'invalid', message);
 
   // A database error's other fields can quote the values that it was given.
