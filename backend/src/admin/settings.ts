@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 import { sql } from 'kysely';
 
 import { openStore, type Store } from '../db/store';
+import { readSites } from '../records/read';
 import { quoted } from './cells/cell-problem';
 
 /** SQL_ASCII stores whatever bytes it is given. */
@@ -32,6 +33,12 @@ async function requireUnicode({ db }: Store): Promise<void> {
     throw new Error(
       `The PostgreSQL database is in ${encoding}, which cannot hold all text. Create it with the encoding UTF8.`,
     );
+}
+
+/** A mistyped setting opens a new, empty store. */
+export async function warnIfEmpty({ db }: Store): Promise<void> {
+  if ((await readSites(db)).length === 0)
+    console.error('The store is empty. Import sites and users, or check MILLWRIGHT_DATA and DATABASE_URL.');
 }
 
 export async function withStore<T>(work: (store: Store) => Promise<T>): Promise<T> {

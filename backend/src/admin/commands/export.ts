@@ -1,5 +1,8 @@
 import { exportKind, type ExportOptions } from '../export/export-kind';
-import { withStore } from '../settings';
+import { warnIfEmpty, withStore } from '../settings';
 
 export const runExport = (kind: string, options: ExportOptions): Promise<void> =>
-  withStore((store) => exportKind(store, kind, options, process.stdout));
+  withStore(async (store) => {
+    await exportKind(store, kind, options, process.stdout);
+    await warnIfEmpty(store);
+  });

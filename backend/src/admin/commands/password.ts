@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 
 import { findAccounts, setPassword } from '../../accounts/accounts';
+import { readRecord } from '../../records/read';
 import { withStore } from '../settings';
 
 async function askTwice(): Promise<string> {
@@ -31,8 +32,10 @@ async function firstLineOfInput(): Promise<string> {
 
 export const runPassword = (email: string): Promise<void> =>
   withStore(async (store) => {
-    if ((await findAccounts(store.db, [email])).size === 0)
-      throw new Error(`No user has the e-mail address ${email}. Import them first.`);
+    const [account] = (await findAccounts(store.db, [email])).values();
+    if (!account) throw new Error(`No user has the e-mail address ${email}. Import them first.`);
     await setPassword(store, email, await (process.stdin.isTTY ? askTwice() : firstLineOfInput()));
     console.log(`Set the password of ${email}, and ended their sign-ins.`);
+    const user = await readRecord(store.db, account.siteId, 'user', account.userId);
+    if (!user?.active) console.error('They cannot sign in until you import them with active set to yes.');
   });

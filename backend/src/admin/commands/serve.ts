@@ -1,5 +1,4 @@
-import { readSites } from '../../records/read';
-import { dataDir, trustedProxies, withStore } from '../settings';
+import { dataDir, trustedProxies, warnIfEmpty, withStore } from '../settings';
 
 interface ServeOptions {
   port: number;
@@ -9,8 +8,6 @@ interface ServeOptions {
 }
 
 const signals = ['SIGINT', 'SIGTERM'] as const;
-const emptyStoreAdvice =
-  'The store is empty, so nobody can sign in. Import sites and users, or check MILLWRIGHT_DATA and DATABASE_URL.';
 
 async function runUntilSignal(server: { url: string; close(): Promise<void> }): Promise<void> {
   // The listeners stay, since npm passes on a Ctrl-C that the terminal has delivered already.
@@ -27,7 +24,7 @@ export async function serve({ demo, ...options }: ServeOptions): Promise<void> {
   }
   const { startServer } = await import('../../server');
   await withStore(async (store) => {
-    if ((await readSites(store.db)).length === 0) console.error(emptyStoreAdvice);
+    await warnIfEmpty(store);
     await runUntilSignal(await startServer({ store, trustProxy: trustedProxies(), ...options }));
   });
 }
