@@ -8,7 +8,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { expect, inject, onTestFinished, test } from 'vitest';
 
 import { directHistory, newId } from '../../../domain/test/support/intents';
-import { setPassword } from '../../src/accounts/accounts';
+import { listAccounts, setPassword } from '../../src/accounts/accounts';
+import { startSession } from '../../src/accounts/sessions';
+import { backUp } from '../../src/admin/backup/back-up';
 import { restore } from '../../src/admin/backup/restore';
 import { loadedOffice, openOffice, signIn } from './office';
 import { organisation } from './organisation';
@@ -151,4 +153,35 @@ test('a backup taken during work restores whole, on either engine, and only into
     expect(await epochOf(copy)).not.toEqual(await epochOf(office));
     await expect(restore(copy.store, backup)).rejects.toThrow(/not empty/);
   }
+});
+
+test('a backup replaces an earlier one or an empty file, and nothing else', async () => {
+  const { store } = await loadedOffice();
+  const sheet = fileOf('code,name');
+  await expect(backUp(store, sheet)).rejects.toThrow(/not a Millwright backup/);
+  expect(readFileSync(sheet, 'utf8')).toBe('code,name');
+
+  const backup = fileOf('', '.tar.gz');
+  await backUp(store, backup);
+  await expect(backUp(store, backup)).resolves.toMatchObject({ missing: 0 });
+});
+
+test('a restore does not bring back the sign-in of a lost phone', async () => {
+  const [office, copy] = [await loadedOffice(), await openOffice()];
+  const [ada] = await listAccounts(office.store.db);
+  const headers = { authorization: `Bearer ${await startSession(office.store.db, ada.userId)}` };
+  const backup = scratchPath('.tar.gz');
+  await backUp(office.store, backup);
+  await restore(copy.store, backup);
+
+  expect((await fetch(`${office.url}/api/sync`, { headers })).status).toBe(200);
+  expect((await fetch(`${copy.url}/api/sync`, { headers })).status).toBe(401);
+});
+
+test('an empty store and an inactive user are pointed out', async () => {
+  const [office, empty] = [await loadedOffice(), await openOffice()];
+  await office.load('users', 'email,active\nada@example.org,no');
+  expect((await run(empty, ['export', 'assets'])).errors).toContain('The store is empty');
+  const { errors } = await run(office, ['password', 'ada@example.org'], 'a new password');
+  expect(errors).toContain('cannot sign in');
 });

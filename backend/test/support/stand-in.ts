@@ -132,7 +132,7 @@ export async function startStandIn({ webRoot, records = [] }: { webRoot?: string
         .execute();
     },
 
-    /** Returns the function that puts the database back as it is now, in a new epoch. */
+    /** Returns the function that puts the database back as it is now, in a new epoch and with nobody signed in. */
     async backup() {
       const tables = await store.snapshot((db) =>
         Promise.all(tableNames.map((name) => db.selectFrom(name).selectAll().execute())),
@@ -144,6 +144,7 @@ export async function startStandIn({ webRoot, records = [] }: { webRoot?: string
             await db.deleteFrom(name).execute();
             for (const row of tables[index] ?? []) await db.insertInto(name).values(row).execute();
           }
+          await db.deleteFrom('sessions').execute();
           await renewEpoch(db);
         });
         for (const { id } of [riverside, hilltop]) await store.announce(id);

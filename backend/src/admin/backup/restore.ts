@@ -65,6 +65,8 @@ export async function restore(store: Store, path: string): Promise<{ attachments
         entry: ({ name, content }) => load(db, name, content),
       });
       await migrateTo(db, store.wording, migrations.length);
+      // Any of them may have been ended since, as for a lost phone.
+      await db.deleteFrom('sessions').execute();
       await flushFolder(store.attachmentsDir);
       await renewEpoch(db);
     });

@@ -232,10 +232,17 @@ describe('a restored server', () => {
     await erin.does(logTime(30, id), logRequest({ photoKeys: [erin.takePhoto()] }));
     await erin.engine.syncNow();
 
+    async function signsInAgain(device) {
+      await device.useLink(clearLink);
+      await device.engine.syncNow();
+      expect(device.token).toBeUndefined();
+      await device.launch();
+      await device.engine.syncNow();
+    }
     await restore();
-    await erin.engine.syncNow();
+    await signsInAgain(erin);
     expect(erin.deliveries).toEqual(['refused']);
-    await sam.useLink(clearLink);
+    await signsInAgain(sam);
     await erin.engine.syncNow();
     const stored = await server.stored();
     expect([erin.deliveries, stored.all('timeEntry').length, stored.all('workRequest').length]).toEqual([
