@@ -180,6 +180,8 @@ test('with no signal, killing the app at each step of a job loses nothing', asyn
   await erin.airplaneMode();
   await screen.start();
   await survives(() => expect(screen.timer).toContainText('Running'));
+  for (let beat = 0; beat < 2; beat++)
+    await expect(screen.timer).not.toHaveText((await screen.timer.textContent())!);
   for (const task of ['Isolate and lock off', 'Fit new seal', 'Wipe down the baseplate']) {
     await screen.task(task).click();
     await survives(() => expect(screen.task(task)).toBeChecked());
