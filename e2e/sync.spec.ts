@@ -137,3 +137,17 @@ test('a second tab is told that the app is open elsewhere, and can take over', a
   await expect(second.getByText('Everything is sent')).toBeVisible();
   await expect(page.getByRole('button', { name: /here/i })).toBeVisible();
 });
+
+test('a device that is slow to start is not told that the app is open elsewhere', async ({ phone }) => {
+  const { page } = await phone('erin', { signing: 'none' });
+  // On a busy main thread, the browser's answer about a lock is heard after any timer that is due.
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = async (...asked) => {
+      await new Promise((resolve) => setTimeout(resolve, 1500));
+      return request(...asked);
+    };
+  });
+  await page.goto('/sync');
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+});

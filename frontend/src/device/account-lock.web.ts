@@ -3,19 +3,27 @@ import type { AccountLock, LockAccount, LockOptions } from './account-lock';
 /** Long enough for a page that is being reloaded to let go. */
 const HANDOVER_MS = 1000;
 
-function holdWebLock(name: string, { takeOver, onLost }: LockOptions): Promise<AccountLock | undefined> {
+async function holdWebLock(
+  name: string,
+  { takeOver, onLost }: LockOptions,
+): Promise<AccountLock | undefined> {
   // Asks the browser not to evict unsent work when the disk runs low. It may decline.
   void navigator.storage.persist();
 
-  return new Promise((resolve) => {
-    let held = false;
-    navigator.locks
-      .request(name, takeOver ? { steal: true } : { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
-        held = true;
-        return new Promise<void>((release) => resolve({ release }));
-      })
-      .catch(() => (held ? onLost() : resolve(undefined)));
-  });
+  const ask = (how: globalThis.LockOptions): Promise<AccountLock | undefined> =>
+    new Promise((resolve) => {
+      let held = false;
+      navigator.locks
+        .request(name, how, (lock) => {
+          held = lock !== null;
+          return held ? new Promise<void>((release) => resolve({ release })) : resolve(undefined);
+        })
+        .catch(() => (held ? onLost() : resolve(undefined)));
+    });
+
+  if (takeOver) return ask({ steal: true });
+  // A free lock is taken with no time limit, which could run out while a slow device is busy starting.
+  return (await ask({ ifAvailable: true })) ?? ask({ signal: AbortSignal.timeout(HANDOVER_MS) });
 }
 
 /** Pages served over plain HTTP have no Web Locks. There the newest tab wins and tells the others. */
