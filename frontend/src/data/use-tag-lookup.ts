@@ -1,5 +1,6 @@
 import { type MemoryRecords, type RecordOf, tagKey } from '@millwright/domain';
 import { useCallback, useEffect } from 'react';
+import { oncePerTable } from './once-per-table';
 import { useEngine } from './use-engine';
 
 export const taggedEntities = ['asset', 'part', 'meter'] as const;
@@ -9,18 +10,11 @@ export type TagMatch = { [E in Tagged]: { entity: E; record: RecordOf<E>; value:
 
 const indexGapMs = 200;
 
-/** A table keeps its identity until it changes, so its index is built once and goes with it. */
-const indexes = new WeakMap<object, Map<string, RecordOf<Tagged>>>();
-
-function indexOf(table: readonly RecordOf<Tagged>[]): Map<string, RecordOf<Tagged>> {
-  let index = indexes.get(table);
-  if (!index) {
-    index = new Map();
-    for (const record of table) for (const tag of record.tagValues) index.set(tagKey(tag), record);
-    indexes.set(table, index);
-  }
+const indexOf = oncePerTable((table: readonly RecordOf<Tagged>[]) => {
+  const index = new Map<string, RecordOf<Tagged>>();
+  for (const record of table) for (const tag of record.tagValues) index.set(tagKey(tag), record);
   return index;
-}
+});
 
 function findByTag(records: MemoryRecords, values: readonly string[]): TagMatch | undefined {
   for (const value of values) {

@@ -1,5 +1,6 @@
 import { type Asset, assetLabel, compareText } from '@millwright/domain';
 import type { RowProps } from '@/src/components/row';
+import { oncePerTable } from '@/src/data/once-per-table';
 import { assetPill } from './asset-status';
 
 export const assetSearchText = ({ code, name, location }: Asset): string => `${code} ${name} ${location}`;
@@ -18,9 +19,9 @@ export function describeAsset(asset: Asset): RowProps {
 /** Numbers are padded so that P-2 comes before P-10. */
 const sortKey = (code: string): string => code.toLowerCase().replace(/\d+/g, (run) => run.padStart(12, '0'));
 
-export function inCodeOrder<T extends { code: string }>(records: readonly T[]): T[] {
-  return records
+export const inCodeOrder = oncePerTable(<T extends { code: string }>(records: readonly T[]): readonly T[] =>
+  records
     .map((record) => ({ record, key: sortKey(record.code) }))
     .sort((a, b) => compareText(a.key, b.key))
-    .map(({ record }) => record);
-}
+    .map(({ record }) => record),
+);

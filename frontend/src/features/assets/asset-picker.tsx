@@ -29,7 +29,7 @@ function OpenPicker({
 }: Omit<AssetPickerProps, 'open'>): ReactElement {
   const { t } = useTranslation('assets');
   const all = useAll('asset');
-  const assets = useMemo(() => inCodeOrder(all.filter(accepts)), [all, accepts]);
+  const assets = useMemo(() => inCodeOrder(all).filter(accepts), [all, accepts]);
   const [scanning, setScanning] = useState(false);
 
   if (scanning) return <AssetScanner {...{ onClose, onPick, accepts }} />;

@@ -1,7 +1,7 @@
 import type { Part } from '@millwright/domain';
 import { totalAvailable } from '@millwright/domain';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
 import { ListScreen } from '@/src/components/list-screen';
@@ -19,10 +19,9 @@ export function PartsScreen(): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const isDestination = useIsDestination('parts');
   const engine = useEngine();
-  const all = useAll('part');
+  const parts = inCodeOrder(useAll('part'));
   const ready = useReady('part', 'stockLevel');
   const [query, setQuery] = useState('');
-  const parts = useMemo(() => inCodeOrder(all), [all]);
   const found = useSearch(parts, query, searchText);
 
   return (

@@ -1,10 +1,12 @@
 import { compareText, type Part, type RecordReader, totalAvailable } from '@millwright/domain';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
 import { Notice } from '@/src/components/notice';
 import { PickerSheet } from '@/src/components/picker-sheet';
+import { oncePerTable } from '@/src/data/once-per-table';
 import { useEngine } from '@/src/data/use-engine';
+import { useEngineState } from '@/src/data/use-engine-state';
 import { useFormat } from '@/src/data/use-format';
 import { useAll, useReady } from '@/src/data/use-records';
 import { useTagLookup } from '@/src/data/use-tag-lookup';
@@ -20,6 +22,9 @@ interface PartPickerSheetProps {
   view?: (records: RecordReader) => RecordReader;
 }
 
+const inNameOrder = oncePerTable((parts: readonly Part[]) =>
+  [...parts].sort((a, b) => compareText(a.name, b.name)),
+);
 const idOf = (part: Part): string => part.id;
 const wordsOf = (part: Part): string => `${part.name} ${part.code}`;
 
@@ -32,11 +37,10 @@ function OpenPicker({ onClose, onPick, footer, view }: PartPickerSheetProps): Re
   const format = useFormat();
   const { records } = useEngine();
   const lookUp = useTagLookup();
-  const parts = useAll('part');
+  const parts = inNameOrder(useAll('part'));
   const ready = useReady('part', 'stockLevel');
-  // Rows read their stock as they are drawn, and this redraws them when any of it moves.
-  useAll('stockLevel');
-  const sorted = useMemo(() => [...parts].sort((a, b) => compareText(a.name, b.name)), [parts]);
+  // Rows read their stock as they are drawn, and this redraws them when a record changes.
+  useEngineState(({ revision }) => revision);
   const [scanning, setScanning] = useState(false);
   const [miss, setMiss] = useState<'notAPart' | 'unknownTag'>();
 
@@ -61,7 +65,7 @@ function OpenPicker({ onClose, onPick, footer, view }: PartPickerSheetProps): Re
       onClose={onClose}
       title={t('parts.pick')}
       footer={footer}
-      items={sorted}
+      items={parts}
       keyOf={idOf}
       searchText={wordsOf}
       describe={({ id, name, code, unitCost, uom }) => ({
