@@ -58,8 +58,8 @@ export class MemoryRecords implements RecordReader {
     let index = table.indexes.get(lookup);
     if (!index) {
       index = new Map();
-      for (const record of this.all(entity))
-        file(index, lookupKey(lookup, entity, record), record.id, record);
+      for (const record of table.rows.list())
+        file(index, lookupKey<Entity>(lookup, entity, record), record.id, record);
       table.indexes.set(lookup, index);
     }
     return (index.get(key)?.list() ?? none) as readonly RecordOf<E>[];
@@ -68,11 +68,11 @@ export class MemoryRecords implements RecordReader {
   set<E extends Entity>(entity: E, id: string, record: RecordOf<E> | undefined): void {
     let table = this.tables.get(entity);
     if (!table) this.tables.set(entity, (table = { rows: new Bucket(), indexes: new Map() }));
-    const before = this.get(entity, id);
+    const before = table.rows.byId.get(id);
     if (before === record) return;
     table.rows.set(id, record);
     for (const [lookup, index] of table.indexes) {
-      const oldKey = before && lookupKey(lookup, entity, before);
+      const oldKey = before && lookupKey<Entity>(lookup, entity, before);
       const newKey = record && lookupKey(lookup, entity, record);
       if (oldKey !== newKey) file(index, oldKey, id, undefined);
       file(index, newKey, id, record);

@@ -8,7 +8,7 @@ import { inspectLaunch } from '../device/launch';
 import { pushService } from '../device/push';
 import { storage } from '../device/storage';
 import { tokenStore } from '../device/token-store';
-import { afterFirstScreen } from '../hooks/first-screen';
+import { afterFirstScreen, whenIdle } from '../hooks/first-screen';
 import { i18n } from '../i18n';
 import { takeTurns } from '../sync/in-turn';
 import { decode, encode } from '../sync/stored-values';
@@ -43,11 +43,18 @@ function showOnceKnown(account: Account): void {
   look();
 }
 
+async function unpackWhileIdle({ engine, signal }: Account): Promise<void> {
+  await engine.loadRest();
+  do await whenIdle();
+  while (!signal.aborted && engine.unpackAhead());
+}
+
 /** Reads the big tables and tries the network. */
 async function warmUp(account: Account): Promise<void> {
   if (account.engine.holds('workOrder')) await afterFirstScreen();
   if (account.signal.aborted) return;
   void pushService.register().catch(crashReports.reportError);
+  unpackWhileIdle(account).catch(crashReports.reportError);
   await Promise.all([account.engine.start(), loadSchemas()]);
   // Only now: a browser finds this module in the shared script, which came with the schemas.
   (await import('./server-reads')).readsOf(account);

@@ -1,7 +1,8 @@
 import type { Entity, Instant, RecordOf, Write } from '@millwright/domain';
 import type { KeyValueStore } from '../device/storage-types';
+import { inPackingOrder, pack, packedBy, PackedTable } from './packed-table';
 import { decode, encode, encodeInParts } from './stored-values';
-import type { View } from './view';
+import type { StoredTable, View } from './view';
 
 /** Where a copy stands in the site's life. */
 export interface Position {
@@ -25,6 +26,8 @@ export interface Checkpoint {
 /** A table is the result of its segments in order. Each holds records, and the ids of removed ones. */
 interface Table {
   segments: number[];
+  /** How many of them, from the first, make a `PackedTable`. */
+  packed?: number;
   rows: number;
 }
 type Row = RecordOf<Entity> | string;
@@ -37,10 +40,12 @@ interface Plan {
   entity: Entity;
   kept: Table;
   rows: readonly Row[];
+  packs?: boolean;
   /** Set where the rows are recent changes, to which the next save may add. */
   tail?: Set<string>;
 }
 
+const emptyTable: Table = { segments: [], rows: 0 };
 const manifestKey = 'manifest';
 const prefix = 'copy/';
 const rowsPerSegment = 1000;
@@ -73,20 +78,21 @@ export class CopyStore {
     return checkpoint;
   }
 
-  /** Reads tables so many segments at a time, between which the screen can draw. */
-  async read(entities: readonly Entity[], atOnce: number, take: (writes: Write[]) => void): Promise<void> {
-    const wanted = entities.flatMap(
-      (entity) => this.tables[entity]?.segments.map((segment) => ({ entity, key: keyOf(segment) })) ?? [],
-    );
-    while (wanted.length > 0) {
-      const batch = wanted.splice(0, atOnce);
-      const values = await this.storage.getMany(batch.map(({ key }) => key));
-      batch.forEach(({ entity }, index) => {
-        const writes = decode<Row[]>(values[index]).map((row) =>
-          typeof row === 'string' ? { entity, id: row } : { entity, id: row.id, record: row },
-        );
-        take(writes as Write[]);
-      });
+  /** Fetches so many segments at a time, between which the screen can draw, and hands all the tables over in one step. */
+  async read(entities: readonly Entity[], atOnce: number, take: (table: StoredTable) => void): Promise<void> {
+    const tables = entities.map((entity) => ({ entity, ...(this.tables[entity] ?? emptyTable) }));
+    const keys = tables.flatMap(({ segments }) => segments.map(keyOf));
+    const values: (string | undefined)[] = [];
+    while (keys.length > 0) values.push(...(await this.storage.getMany(keys.splice(0, atOnce))));
+
+    for (const { entity, segments, packed = 0 } of tables) {
+      const own = values.splice(0, segments.length);
+      const writes = own
+        .slice(packed)
+        .flatMap((value) => decode<Row[]>(value))
+        .map((row) => (typeof row === 'string' ? { entity, id: row } : { entity, id: row.id, record: row }));
+      if (own.length > 0)
+        take({ entity, packed: new PackedTable(own.slice(0, packed)), writes: writes as Write[] });
     }
   }
 
@@ -105,18 +111,25 @@ export class CopyStore {
     };
 
     try {
-      for (const { entity, kept, rows } of plans) {
+      for (const { entity, kept, rows, packs } of plans) {
+        const toText = packs
+          ? (part: readonly Row[]): string => pack(entity, part as RecordOf<Entity>[])
+          : encode;
         const segments = [...kept.segments];
         for (let start = 0; start < rows.length; start += rowsPerSegment) {
           const slice = rows.slice(start, start + rowsPerSegment);
-          for (const value of encodeInParts(slice)) {
+          for (const value of encodeInParts(slice, { toText })) {
             segments.push(this.nextSegment);
             waiting.push([keyOf(this.nextSegment++), value]);
           }
           rowsWaiting += slice.length;
           if (rowsWaiting >= rowsPerSegment) await flush();
         }
-        tables[entity] = { segments, rows: kept.rows + rows.length };
+        tables[entity] = {
+          segments,
+          packed: packs ? segments.length : kept.packed,
+          rows: kept.rows + rows.length,
+        };
       }
       await flush();
     } catch (error) {
@@ -152,18 +165,22 @@ export class CopyStore {
   }
 
   private plan(view: View, entity: Entity, ids: Set<string> | 'all'): Plan {
-    const { segments, rows } = this.tables[entity] ?? { segments: [], rows: 0 };
-    const live = view.records.all(entity).length;
+    const table = this.tables[entity] ?? emptyTable;
+    const { segments, rows } = table;
+    const live = view.records.roughCount(entity);
     const isWasteful =
       rows > 2 * live + rowsPerSegment || segments.length > live / rowsInTail / 2 + spareSegments;
-    if (ids === 'all' || isWasteful)
-      return { entity, kept: { segments: [], rows: 0 }, rows: view.table(entity) };
+    if (ids === 'all' || isWasteful) {
+      const whole = view.table(entity);
+      const packs = entity in packedBy;
+      return { entity, kept: emptyTable, rows: packs ? inPackingOrder(entity, whole) : whole, packs };
+    }
 
     const open = this.tails.get(entity);
     const tail = new Set([...(open ?? []), ...ids]);
     return {
       entity,
-      kept: open ? { segments: segments.slice(0, -1), rows: rows - open.size } : { segments, rows },
+      kept: open ? { ...table, segments: segments.slice(0, -1), rows: rows - open.size } : table,
       rows: [...tail].map((id) => view.copy.get(entity, id) ?? id),
       tail,
     };

@@ -74,8 +74,18 @@ export class Engine {
     return this.replica.holds(entity);
   }
 
+  /** A few milliseconds of work that would otherwise fall on a search or a scan. False once none is left. */
+  unpackAhead(): boolean {
+    return this.replica.unpackAhead();
+  }
+
   deliveryOf(recordId: string): Delivery | undefined {
     return this.replica.queue.deliveryOf(recordId);
+  }
+
+  /** Resolves once every table has been read from the disk. */
+  loadRest(): Promise<void> {
+    return this.replica.loadRest();
   }
 
   /** Loads the remaining tables, catches up with the server, and stays in step until `stop`. */

@@ -16,6 +16,10 @@ import { View } from './view';
 /** The big tables that no first screen needs. They are read once it has drawn. */
 const later: Entity[] = ['part', 'stockLevel', 'assetSummary', 'transaction', 'meterReading', 'inspection'];
 
+/** The packed tables that searches and scans go through from end to end. */
+const searched: Entity[] = ['asset', 'task', 'part', 'meterReading', 'inspection'];
+const rowsBetweenFrames = 500;
+
 export type StorageTrouble = 'full' | 'failed';
 
 /** One account's share of the site on this device: what is shown, what waits to be sent, and both on disk. */
@@ -51,10 +55,15 @@ export class Replica {
   }
 
   loadRest(): Promise<void> {
-    return (this.loadingRest ??= this.readTables(later, 2).then(() => {
+    return (this.loadingRest ??= this.readTables(later, 8).then(() => {
       this.loaded = 'all';
       this.changed();
     }));
+  }
+
+  /** Parses a few more rows of the searched tables, and says whether any were left. */
+  unpackAhead(): boolean {
+    return searched.some((entity) => this.view.records.unpack(entity, rowsBetweenFrames));
   }
 
   /** Whether a table is whole, so that a missing record means that there is none. */
@@ -115,7 +124,7 @@ export class Replica {
 
   private async readTables(entities: readonly Entity[], atOnce: number): Promise<void> {
     try {
-      await this.disk.copy.read(entities, atOnce, (writes) => this.view.receive(writes));
+      await this.disk.copy.read(entities, atOnce, (table) => this.view.load(table));
     } catch {
       // The copy is only a cache. It counts as not yet loaded until a whole one has been fetched.
       this.disk.progress.position = undefined;

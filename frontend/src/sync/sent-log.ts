@@ -29,7 +29,7 @@ export class SentLog {
     if (!changes[0]) return;
     const key = `${prefix}${sortable(this.ports.clock.now())}-${changes[0].seq}`;
     await this.ports.storage.setMany(
-      encodeInParts(changes, changesPerValue).map((value, part) => [`${key}-${part}`, value]),
+      encodeInParts(changes, { mostItems: changesPerValue }).map((value, part) => [`${key}-${part}`, value]),
     );
   }
 

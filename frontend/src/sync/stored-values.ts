@@ -15,12 +15,19 @@ export function decode<T>(text: string | undefined): T {
   );
 }
 
-/** A list as one or more values, each small enough for any device to read back. `mostItems` saves encoding a list that is sure to be too long. */
-export function encodeInParts(items: readonly unknown[], mostItems = Infinity): string[] {
-  const text = items.length <= mostItems ? encode(items) : undefined;
+interface Encoding<T> {
+  /** Saves encoding a list that is sure to be too long. */
+  mostItems?: number;
+  toText?: (items: readonly T[]) => string;
+}
+
+/** A list as one or more values, each small enough for any device to read back. */
+export function encodeInParts<T>(items: readonly T[], how: Encoding<T>): string[] {
+  const { mostItems = Infinity, toText = encode } = how;
+  const text = items.length <= mostItems ? toText(items) : undefined;
   if (text && (text.length <= mostCharacters || items.length < 2)) return [text];
   const half = Math.ceil(items.length / 2);
-  return [...encodeInParts(items.slice(0, half), mostItems), ...encodeInParts(items.slice(half), mostItems)];
+  return [...encodeInParts(items.slice(0, half), how), ...encodeInParts(items.slice(half), how)];
 }
 
 /** A number in a key, so that keys sort in its order. */

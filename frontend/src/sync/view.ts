@@ -1,12 +1,21 @@
-import { type Entity, MemoryRecords, type RecordOf, type RecordReader, type Write } from '@millwright/domain';
+import type { Entity, RecordOf, RecordReader, Write } from '@millwright/domain';
 import { Layer } from './layer';
+import { LazyRecords } from './lazy-records';
+import type { PackedTable } from './packed-table';
+
+export interface StoredTable {
+  entity: Entity;
+  packed: PackedTable;
+  /** What has changed since it was packed. */
+  writes: Write[];
+}
 
 const asItStands = (records: RecordReader, { entity, id }: Write): Write =>
   ({ entity, id, record: records.get(entity, id) }) as Write;
 
 /** What screens show: the server's copy, with the queue's effects on top. */
 export class View {
-  readonly records = new MemoryRecords(false);
+  readonly records = new LazyRecords();
   /** Rises whenever `records` change. */
   revision = 0;
   /** The tables that the server has sent anything of. */
@@ -29,6 +38,15 @@ export class View {
       if (!this.beneath.covers(write.entity, write.id)) this.beneath.write(asItStands(this.records, write));
       this.show(write);
     }
+  }
+
+  /** Takes in a table from the disk. The queue's effects were worked out without it, and go until the next `replay`. */
+  load({ entity, packed, writes }: StoredTable): void {
+    this.replay([], () => []);
+    this.entities.add(entity);
+    this.records.fill(entity, packed);
+    this.records.write(writes);
+    this.revision += 1;
   }
 
   /** Changes the server's copy. What the queue covers stays as it was until the next `replay`. */

@@ -1,19 +1,17 @@
 import { ctx as routes } from 'expo-router/_ctx';
 import { SheetPanel } from '@/src/components/sheet-panel.web';
 import { onLinkChange } from '@/src/device/connectivity';
-import { afterFirstScreen, pause } from '@/src/hooks/first-screen';
-
-/** Safari has no requestIdleCallback. A short pause between screens leaves room for a tap everywhere. */
-const pauseMs = 20;
+import { afterFirstScreen, whenIdle } from '@/src/hooks/first-screen';
 
 /** A job is what is most often opened first. */
-const isJob = (route: string): number => Number(route.startsWith('./job/'));
+const urgency = (route: string): number =>
+  Number(route.startsWith('./job/[id]/index')) + Number(route.startsWith('./job/'));
 
 async function loadScreens(): Promise<void> {
   const names: string[] = routes.keys();
-  for (const route of names.sort((a, b) => isJob(b) - isJob(a))) {
+  for (const route of names.sort((a, b) => urgency(b) - urgency(a))) {
     await routes(route);
-    await pause(pauseMs);
+    await whenIdle();
   }
   await SheetPanel.preload();
 }
