@@ -65,6 +65,8 @@ async function buildApp({
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // A page of a list is compressed sooner than it could be handed to another thread and back.
+    syncThreshold: 128 * 1024,
     zlibOptions: { level: 3 },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });

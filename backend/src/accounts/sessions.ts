@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { dayMs, type Site, toInstant, type User } from '@millwright/domain';
-import type { NotNull } from 'kysely';
+import type { NotNull, SelectQueryBuilder } from 'kysely';
 
 import { forKeys } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import type { Store } from '../db/store';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { parseRecord } from '../records/rows';
 import { lockSite } from '../records/write';
 
@@ -36,40 +37,51 @@ export async function startSession(db: Db, userId: string): Promise<string> {
   return token;
 }
 
-/** Those of the sign-ins that still hold, each with its user as they are now. */
-export async function readSessions(db: Db, tokenHashes: readonly string[]): Promise<Session[]> {
-  const rows = await forKeys(tokenHashes, (some) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('accounts', 'accounts.user_id', 'sessions.user_id')
-      .select(({ selectFrom }) => {
-        const record = (entity: 'user' | 'site') =>
-          selectFrom('records')
-            .select('data')
-            .whereRef('records.id', '=', `accounts.${entity}_id`)
-            .where('entity', '=', entity)
-            .whereRef('records.site_id', '=', 'accounts.site_id');
-        return ['token_hash', 'expires_at', record('user').as('user'), record('site').as('site')];
-      })
-      .where('token_hash', 'in', some)
-      .where('expires_at', '>', fromNow(0))
-      .$narrowType<{ site: NotNull }>(),
-  );
-  return rows.flatMap((row) => {
-    const user = row.user ? parseRecord<'user'>(row.user) : undefined;
-    if (!user?.active) return [];
-    return {
-      user,
-      site: parseRecord<'site'>(row.site),
-      tokenHash: row.token_hash,
-      expiresAt: row.expires_at,
-    };
-  });
+interface SessionRow {
+  token_hash: string;
+  expires_at: string;
+  user: string | null;
+  site: string;
 }
+
+const selectSessions = (
+  db: Db,
+  tokenHashes: readonly string[],
+  now: string,
+): SelectQueryBuilder<Tables, 'sessions' | 'accounts', SessionRow> =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.user_id', 'sessions.user_id')
+    .select(({ selectFrom }) => {
+      const record = (entity: 'user' | 'site') =>
+        selectFrom('records')
+          .select('data')
+          .whereRef('records.id', '=', `accounts.${entity}_id`)
+          .where('entity', '=', entity)
+          .whereRef('records.site_id', '=', 'accounts.site_id');
+      return ['token_hash', 'expires_at', record('user').as('user'), record('site').as('site')];
+    })
+    .where('token_hash', 'in', tokenHashes)
+    .where('expires_at', '>', now)
+    .$narrowType<{ site: NotNull }>();
+
+const selectSession = prepared((db, slot) => selectSessions(db, [slot(0)], slot(1)));
+
+function ofActiveUser(row: SessionRow): Session[] {
+  const user = row.user ? parseRecord<'user'>(row.user) : undefined;
+  if (!user?.active) return [];
+  return [
+    { user, site: parseRecord<'site'>(row.site), tokenHash: row.token_hash, expiresAt: row.expires_at },
+  ];
+}
+
+/** Those of the sign-ins that still hold, each with its user as they are now. */
+export const readSessions = async (db: Db, tokenHashes: readonly string[]): Promise<Session[]> =>
+  (await forKeys(tokenHashes, (some) => selectSessions(db, some, fromNow(0)))).flatMap(ofActiveUser);
 
 /** Finds a token's sign-in, and extends it. */
 export async function resumeSession(db: Db, token: string): Promise<Session | undefined> {
-  const [session] = await readSessions(db, [hashToken(token)]);
+  const [session] = (await selectSession(db, hashToken(token), fromNow(0))).flatMap(ofActiveUser);
   if (session && session.expiresAt < fromNow(lifetimeMs - renewEveryMs)) {
     await db
       .updateTable('sessions')

@@ -1,14 +1,10 @@
 import type { CompiledQuery, InsertQueryBuilder, OnConflictBuilder } from 'kysely';
 
+import { keepPrepared } from './prepared';
 import type { Db, Tables } from './tables';
 
 const rowsPerStatement = 100;
 const keysPerStatement = 1000;
-
-const statementNames = new Map<string, string>();
-
-/** Only an insert of the most rows has one, as only those repeat enough to be worth a connection's memory. */
-export const statementNameOf = (text: string): string | undefined => statementNames.get(text);
 
 export function chunked<T>(items: readonly T[], size: number): T[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -62,8 +58,7 @@ export function bulkInsert<Table extends keyof Tables>(
       const shape = `${db.getExecutor().adapter.constructor.name} ${some.length}`;
       const statement = statements.get(shape) ?? compile(db, names, some.length);
       statements.set(shape, statement);
-      if (some.length === rowsPerStatement && !statementNames.has(statement.sql))
-        statementNames.set(statement.sql, `bulk${statementNames.size}`);
+      if (some.length === rowsPerStatement) keepPrepared(statement.sql);
       const parameters: unknown[] = [];
       for (const row of some) for (const name of names) parameters.push(row[name]);
       await db.executeQuery({ ...statement, parameters });

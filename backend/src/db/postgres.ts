@@ -1,8 +1,8 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-import { statementNameOf } from './bulk';
 import type { ChangeListener, Engine } from './engine';
+import { statementNameOf } from './prepared';
 
 const channel = 'millwright';
 const migrationLock = 0x6d696c6c;

@@ -24,7 +24,7 @@ export interface Store {
   /** Runs reads that all see the database as it stood at one moment. */
   snapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
   /** Tells every process that a write to the site has been committed. */
-  announce(siteId: string): Promise<void>;
+  announce(siteId: string): void;
   /** Hears what any process announces, until the returned function is called. */
   watch(listener: ChangeListener): () => Promise<void>;
   close(): Promise<void>;
@@ -52,6 +52,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   const engine = await openEngine(options);
   const { db } = engine;
   const listeners = new Set<ChangeListener>();
+  let allTold = Promise.resolve();
 
   return {
     db,
@@ -59,10 +60,11 @@ export async function openStore(options: StoreOptions): Promise<Store> {
     wording: engine.wording,
     attachmentsDir,
     snapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
-    async announce(siteId) {
+    announce(siteId) {
       for (const listener of listeners) listener(siteId);
       // The write stands whatever happens here, and other instances look again at each heartbeat.
-      await engine.tellOtherProcesses(siteId).catch(() => {});
+      const telling = engine.tellOtherProcesses(siteId).catch(() => {});
+      allTold = allTold.then(() => telling);
     },
     watch(listener) {
       listeners.add(listener);
@@ -72,6 +74,6 @@ export async function openStore(options: StoreOptions): Promise<Store> {
         return stopWatching();
       };
     },
-    close: () => db.destroy(),
+    close: () => allTold.then(() => db.destroy()),
   };
 }

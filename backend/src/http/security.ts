@@ -1,11 +1,12 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const self = "'self'";
 
 export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  // Not through Fastify's plugin, which works the policy out again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which breaks a plant network that has none.
       useDefaults: false,
@@ -27,6 +28,7 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   // Any origin may call: with no cookies, a page can do nothing without a token of its own.
   await app.register(cors, {
     origin: '*',

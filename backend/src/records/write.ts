@@ -54,7 +54,7 @@ export async function lockSites<T>(
     for (const locked of sites.values()) if (await locked.finish()) changed.push(locked.id);
     return outcome;
   });
-  for (const siteId of changed) await store.announce(siteId);
+  for (const siteId of changed) store.announce(siteId);
   return result;
 }
 

@@ -21,7 +21,12 @@ export class EventStream {
 
   send(frame: Buffer): void {
     if (this.response.writableLength > unsentBytesAllowed) this.response.destroy();
-    else if (!this.response.writableEnded) this.response.write(frame);
+    else if (!this.response.writableEnded) {
+      // Node would otherwise put the write off until the turn's end, where a broadcast cannot time it.
+      this.response.cork();
+      this.response.write(frame);
+      this.response.uncork();
+    }
   }
 
   end(): void {

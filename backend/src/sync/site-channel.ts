@@ -17,7 +17,8 @@ const charactersPerVersion = 250;
 /** The rest after a broadcast grows with its audience, so that nudging takes a bounded share of the time. */
 const restMsPerStream = 0.4;
 const longestRestMs = 500;
-const streamsPerTurn = 25;
+/** A push on PostgreSQL takes a dozen turns of the event loop, and waits this long for a broadcast in each. */
+const turnMs = 0.5;
 
 interface Delta {
   since: number;
@@ -107,9 +108,14 @@ export class SiteChannel {
     const moved = position.version !== sent?.version || position.epoch !== sent.epoch;
     const due = streams.filter((stream) => this.streams.has(stream) && (moved || !stream.greeted));
     const frames = new Map<string, Buffer>();
-    for (const [index, stream] of due.entries()) {
-      // Requests are served in between, rather than wait for hundreds of writes.
-      if (index % streamsPerTurn === streamsPerTurn - 1) await setImmediate();
+    let turnEndsAt = performance.now() + turnMs;
+    for (const stream of due) {
+      if (performance.now() > turnEndsAt) {
+        const pausedAt = performance.now();
+        await setImmediate();
+        // However busy the server, a broadcast gets half of the time. Devices that it is late for would all pull.
+        turnEndsAt = performance.now() + Math.max(turnMs, performance.now() - pausedAt);
+      }
       const carried = stream.greeted ? delta : undefined;
       const audience = carried ? audienceOf(stream.session) : '';
       const frame = frames.get(audience) ?? nudgeFrame(position, stream.session, carried);

@@ -147,7 +147,7 @@ export async function startStandIn({ webRoot, records = [] }: { webRoot?: string
           await db.deleteFrom('sessions').execute();
           await renewEpoch(db);
         });
-        for (const { id } of [riverside, hilltop]) await store.announce(id);
+        for (const { id } of [riverside, hilltop]) store.announce(id);
       };
     },
 
