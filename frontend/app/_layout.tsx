@@ -1,7 +1,7 @@
 import '@/src/i18n';
 import { SplashScreen } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useIconFont } from '@/src/components/icon';
+import { useIconFont } from '@/src/components/icon-font';
 import { startSession } from '@/src/data/session-actions';
 import { crashReports } from '@/src/device/crash-reports';
 import { AppFrame } from '@/src/features/shell/app-frame';

@@ -1,17 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { colors } from '@/src/theme/tokens';
 import { Glyphs } from './glyphs';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
-
-/** Whether icons can be drawn. A browser fills them in when the font arrives, but a phone does not. */
-export function useIconFont(): boolean {
-  const [loaded, error] = useFonts(Ionicons.font);
-  return loaded || error !== null || Platform.OS === 'web';
-}
 
 interface IconProps {
   name: IconName;
