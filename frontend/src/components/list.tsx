@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, StyleSheet } from 'react-native';
@@ -44,6 +44,10 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   // The rows beyond the screen's edge wait until those on it have been painted.
   const painted = useDrawnCount(1, 0, 1) > 0;
+  const firstRows = useMemo(
+    () => (items.length > mostAtFirst ? items.slice(0, mostAtFirst) : items),
+    [items],
+  );
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
@@ -61,7 +65,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       <Freeze freeze={hidden}>
         <FlashList
           ref={listRef}
-          data={items}
+          data={painted ? items : firstRows}
           drawDistance={painted ? drawDistance : 0}
           overrideProps={firstBatch}
           keyExtractor={keyOf}
@@ -97,6 +101,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     </Box>
   );
 }
+
+/** More than two screenfuls. FlashList works out a place for every row that it is given before it draws any. */
+const mostAtFirst = 60;
 
 /** Each batch of the first screenful costs a layout, and FlashList would take them two at a time. */
 const firstBatch = { initialDrawBatchSize: 6 };

@@ -1,6 +1,6 @@
 import { type MemoryRecords, type RecordOf, tagKey } from '@millwright/domain';
 import { useCallback, useEffect } from 'react';
-import { oncePerTable } from './once-per-table';
+import { oncePerTable } from '../hooks/once-per-table';
 import { useEngine } from './use-engine';
 
 export const taggedEntities = ['asset', 'part', 'meter'] as const;

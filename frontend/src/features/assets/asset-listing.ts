@@ -1,6 +1,6 @@
 import { type Asset, assetLabel, compareText } from '@millwright/domain';
 import type { RowProps } from '@/src/components/row';
-import { oncePerTable } from '@/src/data/once-per-table';
+import { oncePerTable } from '@/src/hooks/once-per-table';
 import { assetPill } from './asset-status';
 
 export const assetSearchText = ({ code, name, location }: Asset): string => `${code} ${name} ${location}`;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
 import { Notice } from '@/src/components/notice';
 import { PickerSheet } from '@/src/components/picker-sheet';
-import { oncePerTable } from '@/src/data/once-per-table';
+import { oncePerTable } from '@/src/hooks/once-per-table';
 import { useEngine } from '@/src/data/use-engine';
 import { useEngineState } from '@/src/data/use-engine-state';
 import { useFormat } from '@/src/data/use-format';
