@@ -70,8 +70,8 @@ export class Desk {
   submit(intents: readonly Intent[]): Promise<Verdict> {
     return this.attempt(async () => {
       const { view, queue, disk } = this.replica;
-      const trials = await this.judge(intents.map((intent) => this.envelope(intent)));
       const judgedAt = view.revision;
+      const trials = await this.judge(intents.map((intent) => this.envelope(intent)));
       const superseded = trials.flatMap((trial) => this.supersededBy(trial));
       const changes = this.toQueue(trials, new Set(superseded.map(({ id }) => id)));
       await disk.withRoom(() => disk.queue.put(changes));
@@ -154,21 +154,23 @@ export class Desk {
 
   /** Runs changes, each after the one before, on what the user sees, and leaves no trace. */
   private async judge(envelopes: readonly ChangeEnvelope[]): Promise<Trial[]> {
-    const [{ parseChange }] = await Promise.all([loadSchemas(), this.replica.loadRest()]);
-    const now = toInstant(this.ports.clock.now());
-    const actor = this.replica.actorAt(now);
-    if (!actor) throw new Refusal(notReady);
+    const { parseChange } = await loadSchemas();
+    return this.replica.consult((shown) => {
+      const now = toInstant(this.ports.clock.now());
+      const actor = this.replica.actorAt(now);
+      if (!actor) throw new Refusal(notReady);
 
-    const records = new Layer(this.replica.view.records);
-    return envelopes.map((envelope) => {
-      const parsed = parseChange(envelope);
-      if ('refusal' in parsed) throw new Refusal(parsed.refusal);
-      const change = { ...parsed.change, at: envelope.at ?? now };
-      const outcome = applyChange(records, actor, change);
-      if ('refusal' in outcome) throw new Refusal(outcome.refusal);
-      const relations = relationsOf(change, records, outcome.writes);
-      for (const write of outcome.writes) records.write(write);
-      return { change, writes: outcome.writes, relations };
+      const records = new Layer(shown);
+      return envelopes.map((envelope) => {
+        const parsed = parseChange(envelope);
+        if ('refusal' in parsed) throw new Refusal(parsed.refusal);
+        const change = { ...parsed.change, at: envelope.at ?? now };
+        const outcome = applyChange(records, actor, change);
+        if ('refusal' in outcome) throw new Refusal(outcome.refusal);
+        const relations = relationsOf(change, records, outcome.writes);
+        for (const write of outcome.writes) records.write(write);
+        return { change, writes: outcome.writes, relations };
+      });
     });
   }
 

@@ -20,6 +20,13 @@ const later: Entity[] = ['part', 'stockLevel', 'assetSummary', 'transaction', 'm
 const searched: Entity[] = ['asset', 'task', 'part', 'meterReading', 'inspection'];
 const rowsBetweenFrames = 500;
 
+class NotReadYet extends Error {}
+
+function alreadyRead<E extends Entity>(entity: E): E {
+  if (later.includes(entity)) throw new NotReadYet();
+  return entity;
+}
+
 export type StorageTrouble = 'full' | 'failed';
 
 /** One account's share of the site on this device: what is shown, what waits to be sent, and both on disk. */
@@ -59,6 +66,23 @@ export class Replica {
       this.loaded = 'all';
       this.changed();
     }));
+  }
+
+  /** Runs `ask` on what is shown. Only if it asks for one of the big tables does it wait for them, and run again. */
+  async consult<T>(ask: (records: RecordReader) => T): Promise<T> {
+    const { records } = this.view;
+    if (this.loaded === 'all') return ask(records);
+    try {
+      return ask({
+        complete: false,
+        get: (entity, id) => records.get(alreadyRead(entity), id),
+        list: (entity, lookup, key) => records.list(alreadyRead(entity), lookup, key),
+      });
+    } catch (error) {
+      if (!(error instanceof NotReadYet)) throw error;
+      await this.loadRest();
+      return ask(records);
+    }
   }
 
   /** Parses a few more rows of the searched tables, and says whether any were left. */

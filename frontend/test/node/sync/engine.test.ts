@@ -212,7 +212,7 @@ describe('live updates', () => {
   test('empty the copy on a change of role', async () => {
     await server.write(riverside.id, [user('erin', 'Erin Walsh', 'requester')]);
     await erin.engine.syncNow();
-    await (await erin.launch()).engine.check([]);
+    await (await erin.launch()).engine.loadRest();
     expect(erin.engine.records.all('workOrder')).toEqual([]);
     assertDeviceEqualsServer(erin, await server.stored());
   });
@@ -276,8 +276,17 @@ describe('storage', () => {
     await server.write(riverside.id, manyParts(1));
     await erin.engine.syncNow();
     expect(erin.disk.charactersWritten - before).toBeLessThan(5000);
-    await (await erin.launch()).engine.check([]);
+    await (await erin.launch()).engine.loadRest();
     assertDeviceEqualsServer(erin, await server.stored());
+  });
+
+  test('judges a tick before the big tables are read, and a part only after', async () => {
+    const { engine } = await erin.launch();
+    expect(await engine.check(tick('job1~1') as Intent)).toBeUndefined();
+    expect(engine.holds('stockLevel')).toBe(false);
+    expect(await engine.check(usePart('issue', '9999') as Intent)).toMatchObject({
+      code: 'insufficient_stock',
+    });
   });
 
   test('when full, gives up the copy for the queue, and then refuses rather than pretend', async () => {

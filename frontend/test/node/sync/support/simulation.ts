@@ -163,7 +163,7 @@ class Run {
     for (const device of this.devices) {
       assertDeviceEqualsServer(device, final);
       await device.engine.stop();
-      await (await device.launch()).engine.check([]);
+      await (await device.launch()).engine.loadRest();
       assertDeviceEqualsServer(device, final);
     }
   }
