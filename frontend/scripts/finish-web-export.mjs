@@ -20,7 +20,8 @@ const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ['**/*.{html,js,css,ttf,wasm,png,ico}'],
   // Workbox skips node_modules by default, and that is where Expo puts the icon font.
-  globIgnores: ['service-worker.js'],
+  // Without a DSN, the crash reporter's 1.2 MB is never loaded.
+  globIgnores: ['service-worker.js', ...(process.env.SENTRY_DSN ? [] : ['**/sentry-*.js'])],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: '/index.html',
