@@ -110,7 +110,8 @@ export function HistoryList({
   return (
     <List
       listRef={list}
-      drawDistance={drawDistance}
+      // A search replaces every row that is drawn, and its results are read rather than flung.
+      drawDistance={filter.q ? undefined : drawDistance}
       anchored={timeline.sliding}
       gap={0}
       items={settled ? items : noItems}
