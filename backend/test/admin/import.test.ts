@@ -73,7 +73,12 @@ test('a long stock count records every adjustment once, even if its import dies 
   await office.loadFile('stock', count(3));
   expect(await adjustedBy('3')).toBe(2100);
 
-  const dying = { ...office.store, announce: () => Promise.reject(new Error('killed')) };
+  const dying = {
+    ...office.store,
+    announce() {
+      throw new Error('killed');
+    },
+  };
   await expect(importFile(dying, 'stock', count(7), {})).rejects.toThrow('killed');
   expect((await bo.records()).stockLevel.filter(({ onHand }) => onHand === '7')).toHaveLength(2100);
   await Promise.all([1, 2].map(() => tidyUp(office.store, new Date().toISOString())));
