@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import { change } from '../domain/test/support/intents';
+import { put } from '../domain/test/support/plant';
 import { seedBusySite } from './support/busy-site';
 import { CompletionScreens } from './support/completion-screens';
 import { expect, test } from './support/fixtures';
@@ -15,7 +16,10 @@ const routes = readdirSync(new URL('../frontend/app', import.meta.url), { recurs
 
 const heading = (page: Page) => page.getByRole('heading', { level: 1 });
 
-test('every screen, for every role, is accessible and fits a phone', async ({ phone, server }) => {
+test('every screen, for every role, is accessible and fits a phone, however long its codes', async ({
+  phone,
+  server,
+}) => {
   const ids: Record<string, string> = {
     ...(await seedBusySite(server)),
     asset: 'pump',
@@ -23,6 +27,13 @@ test('every screen, for every role, is accessible and fits a phone', async ({ ph
     meter: 'hours',
     part: 'seal',
   };
+  const records = await server.records('riv');
+  for (const entity of ['asset', 'part', 'meter'] as const) {
+    const lengthened = records
+      .all(entity)
+      .map((one) => put(entity, { ...one, code: one.code.padEnd(60, 'W') }));
+    await server.write('riv', lengthened);
+  }
   const pathOf = (route: string) =>
     route === '/job/[id]/done' ? '/job/job3/done' : route.replace('[id]', ids[route.split('/')[1]!]!);
 

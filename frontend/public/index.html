@@ -49,6 +49,7 @@
       }
       :where(.glyphs) {
         display: inline;
+        max-width: 100%;
         font:
           14px -apple-system,
           BlinkMacSystemFont,
@@ -62,7 +63,6 @@
         overflow-wrap: break-word;
       }
       :where(.one-line, .clamped) {
-        max-width: 100%;
         overflow: hidden;
         text-overflow: ellipsis;
       }
