@@ -81,6 +81,15 @@ test('a scan with no signal shows the dangers, the people, the open work and the
   await expect(page.getByTestId('asset-between-failures')).toContainText('10 days');
   await expect(page.getByText(/As of \d\d:\d\d · latest 20 of 143/)).toBeVisible();
 
+  await page.getByTestId('asset-last-fix').getByText('Seal worn → Replaced it').click();
+  await expect(page.getByText('show once there is a signal')).toBeVisible();
+  await erin.screenshot('history-offline');
+  await page.getByRole('button', { name: 'Use this fix' }).click();
+  await expect(page.getByRole('textbox', { name: 'Cause' })).toHaveValue('Seal worn');
+  await page.goBack();
+  await expect(page.getByText('show once there is a signal')).toBeVisible();
+  await page.goBack();
+
   await page.getByRole('button', { name: 'Mark down' }).click();
   await expect(page.getByTestId('asset-status')).toContainText('Down');
   await erin.airplaneMode(false);
@@ -259,6 +268,7 @@ test('a requester sees the warnings and their own requests, and no jobs or costs
   await expect(stan.page.getByText('This is P-101 Feed pump')).toBeVisible();
   await stan.screenshot('scan-storeperson');
 
+  await stan.page.context().grantPermissions(['camera']);
   const slowCamera = await stan.page.evaluateHandle(() => {
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     const camera = { start: () => {}, stream: undefined as MediaStream | undefined };

@@ -6,7 +6,7 @@ import { useServerReads } from './server-reads';
 export function useRecentTimeline(
   assetId: string,
   { enabled = true } = {},
-): Partial<RecentTimeline> & { loading: boolean } {
+): Partial<RecentTimeline> & { loading: boolean; reading: boolean } {
   const { client, timelines } = useServerReads();
   const kept = useQuery(
     { queryKey: ['keptTimeline', assetId], queryFn: () => timelines.stored(assetId), gcTime: 0 },
@@ -21,5 +21,5 @@ export function useRecentTimeline(
     client,
   );
   const timeline = fresh.data ?? kept.data;
-  return { ...timeline, loading: !timeline && (kept.isPending || fresh.isPending) };
+  return { ...timeline, loading: !timeline && (kept.isPending || fresh.isPending), reading: kept.isPending };
 }

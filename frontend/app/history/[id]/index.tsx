@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { HistoryScreen } from '@/src/features/histories/history-screen';
 
 export default function HistoryRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <HistoryScreen key={id} id={id} />;
+  const { id, assetId } = useLocalSearchParams<{ id: string; assetId?: string }>();
+  return <HistoryScreen key={id} id={id} assetId={assetId} />;
 }

@@ -1,4 +1,5 @@
-import { type Change, type HistoryDetail, type Intent, toInstant } from '@millwright/domain';
+import { type Change, type Intent, toInstant } from '@millwright/domain';
+import type { Fix } from '@/src/data/use-kept-fix';
 import { uuid } from '@/src/device/uuid';
 
 export interface Words {
@@ -27,7 +28,7 @@ export const wordsKey = (historyId: string): string => `work:${historyId}:words`
 export const stepOf = (intent: Intent): Change => ({ ...intent, id: uuid(), at: toInstant(Date.now()) });
 
 /** An earlier fix lends its words, tasks and parts, and never its ticks, time or downtime. */
-export function newDraft(origin: string, assetId = '', fix?: HistoryDetail): HistoryDraft {
+export function newDraft(origin: string, assetId = '', fix?: Fix): HistoryDraft {
   const id = uuid();
   return {
     id,
@@ -39,7 +40,7 @@ export function newDraft(origin: string, assetId = '', fix?: HistoryDetail): His
       actionTaken: fix?.actionTaken ?? '',
       downtimeMinutes: '',
     },
-    suggestedPartIds: fix?.parts.flatMap(({ partId }) => partId ?? []) ?? [],
+    suggestedPartIds: fix?.parts?.flatMap(({ partId }) => partId ?? []) ?? [],
     steps: (fix?.tasks ?? []).map(({ text }) =>
       stepOf({ entity: 'task', op: 'create', payload: { id: uuid(), parentId: id, text } }),
     ),

@@ -1,4 +1,4 @@
-import { type HistoryDetail, storageKeysOf } from '@millwright/domain';
+import { storageKeysOf } from '@millwright/domain';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,8 @@ import { Screen } from '@/src/components/screen';
 import { useAccount } from '@/src/data/use-account';
 import { useDraft } from '@/src/data/use-draft';
 import { useHistoryDetail } from '@/src/data/use-history-detail';
+import { type Fix, useKeptFix } from '@/src/data/use-kept-fix';
+import { useSyncStatus } from '@/src/data/use-sync-status';
 import { useFileStore } from '@/src/features/attachments/use-file-store';
 import { goBack } from '@/src/hooks/go-back';
 import { DraftForm } from './draft-form';
@@ -28,7 +30,10 @@ export function NewHistoryScreen({ assetId, from }: NewHistoryScreenProps): Reac
 function FromFix({ assetId, from }: { assetId?: string; from: string }): ReactElement {
   const { t } = useTranslation('directHistory');
   const { history, error, retry } = useHistoryDetail(from);
-  if (history) return <DraftGate assetId={assetId} fix={history} />;
+  const kept = useKeptFix(from, assetId);
+  const { online } = useSyncStatus();
+  const fix = history ?? (error || !online ? kept : undefined);
+  if (fix) return <DraftGate assetId={assetId} fix={fix} />;
   const startBlank = (): void => router.replace({ pathname: '/history/new', params: { assetId } });
   return (
     <Screen title={t('title')}>
@@ -39,7 +44,7 @@ function FromFix({ assetId, from }: { assetId?: string; from: string }): ReactEl
 }
 
 /** Resumes the unsaved draft, starts a new one, or asks when a prefilled link would replace work. */
-function DraftGate({ assetId, fix }: { assetId?: string; fix?: HistoryDetail }): ReactElement {
+function DraftGate({ assetId, fix }: { assetId?: string; fix?: Fix }): ReactElement {
   const { t } = useTranslation('directHistory');
   const { drafts, engine } = useAccount();
   const files = useFileStore();

@@ -1,4 +1,3 @@
-import type { WorkHistory } from '@millwright/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,11 @@ import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Section } from '@/src/components/section';
 import { Text } from '@/src/components/text';
+import type { Fix } from '@/src/data/use-kept-fix';
 import { useRecord } from '@/src/data/use-records';
 
 /** What was wrong and what was done about it, ready to be used again. */
-export function HistoryAccount({ history }: { history: WorkHistory }): ReactElement | null {
+export function HistoryAccount({ history }: { history: Fix }): ReactElement | null {
   const { t } = useTranslation('histories');
   const { id, assetId, cause, actionTaken } = history;
   const asset = useRecord('asset', assetId);

@@ -18,7 +18,9 @@ import { IconButton } from '@/src/components/icon-button';
 import { Loading } from '@/src/components/loading';
 import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
+import { Text } from '@/src/components/text';
 import { useHistoryDetail } from '@/src/data/use-history-detail';
+import { useKeptFix } from '@/src/data/use-kept-fix';
 import { useMe } from '@/src/data/use-me';
 import { useRecord } from '@/src/data/use-records';
 import { useSyncStatus } from '@/src/data/use-sync-status';
@@ -37,10 +39,29 @@ import { useHistoryLook } from './use-history-look';
 import { useJobSheet } from './use-job-sheet';
 import { useWording } from './use-wording';
 
-export function HistoryScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('histories');
+interface HistoryScreenProps {
+  id: string;
+  /** Whose kept rows may hold the gist of it, for when there is no signal. */
+  assetId?: string;
+}
+
+export function HistoryScreen({ id, assetId }: HistoryScreenProps): ReactElement {
+  const { t } = useTranslation(['histories', 'common']);
   const { history, error, retry } = useHistoryDetail(id);
+  const kept = useKeptFix(id, assetId);
   if (history) return <HistoryRecord history={history} />;
+  if (kept && error)
+    return (
+      <Screen title={t('history')}>
+        <Text variant="heading">{kept.description}</Text>
+        <HistoryAccount history={kept} />
+        <Notice
+          tone="info"
+          message={t('restNeedsSignal')}
+          actions={[{ label: t('common:retry'), onPress: retry }]}
+        />
+      </Screen>
+    );
   return (
     <Screen title={t('history')}>
       {error ? <ErrorState message={error} onRetry={retry} /> : <Loading />}

@@ -1,6 +1,7 @@
 export const histories = {
   title: 'Histories',
   history: 'History',
+  restNeedsSignal: 'Its tasks, time and parts are on the server, and show once there is a signal.',
   pickOne: 'Choose a history to read it',
   status: {
     pending_approval: 'Awaiting approval',

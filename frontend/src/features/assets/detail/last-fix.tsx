@@ -32,7 +32,7 @@ export function LastFix({ asset, fix }: LastFixProps): ReactElement {
           tone="amber"
           title={fix.description}
           subtitle={causeAndAction(fix)}
-          onPress={() => router.push(`/history/${fix.historyId}`)}
+          onPress={() => router.push(`/history/${fix.historyId}?assetId=${asset.id}`)}
         />
         {asset.status !== 'retired' && (
           <>

@@ -96,7 +96,7 @@ export function describeEntry(entry: TimelineEntry, format: Format): EntryWords 
 }
 
 export function screenOfEntry(entry: TimelineEntry): Href {
-  if (isHistory(entry)) return `/history/${entry.id}`;
+  if (isHistory(entry)) return `/history/${entry.id}?assetId=${entry.assetId}`;
   if (entry.kind === 'reading') return `/meter/${entry.meterId}`;
   // Devices drop old requests and inspections, so the link says where the server can find them.
   const { id, assetId, at } = entry;
