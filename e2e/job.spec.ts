@@ -326,6 +326,9 @@ test('the list filters, and on a tablet follows its jobs to their end', async ({
   await page.getByRole('searchbox').clear();
 
   await screen.openFromList('WO-1042');
+  await page.waitForURL(/job1/);
+  await erin.restart();
+  await expect(page.getByRole('heading', { name: 'WO-1042' })).toBeVisible();
   await screen.start();
   await erin.screenshot('work-tablet');
   await erin.expectAccessible();

@@ -182,6 +182,9 @@ test('going back finds the list as it was left, and a covered screen is out of r
   await button(page, /^Back$/).click();
   await expect(page.getByRole('searchbox')).toHaveValue('grease');
   await expect.poll(() => row.boundingBox()).toEqual(before);
+
+  await page.getByRole('searchbox').fill('grease bearing');
+  await expect(button(page, /WO-2000/)).toBeInViewport();
 });
 
 test('a tablet has a sidebar that collapses, and a second tab takes over', async ({ phone }) => {

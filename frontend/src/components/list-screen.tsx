@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTopOnChange } from '@/src/hooks/use-top-on-change';
 import { List, type ListProps } from './list';
 import { Screen, type ScreenProps } from './screen';
 import { SearchField, type SearchFieldProps } from './search-field';
@@ -13,6 +14,8 @@ export interface ListScreenProps<Item>
   total?: number;
   search?: SearchFieldProps;
   filters?: ReactNode;
+  /** What the filters are set to. */
+  filteredBy?: unknown;
 }
 
 export function ListScreen<Item>({
@@ -26,15 +29,17 @@ export function ListScreen<Item>({
   total,
   search,
   filters,
+  filteredBy,
   ...list
 }: ListScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const listRef = useTopOnChange<Item>(search?.value, filteredBy);
   const count = total === undefined ? undefined : t('shownOfTotal', { shown: list.items.length, total });
   return (
     <Screen {...{ title, action, back, pinned, footer, testID }} subtitle={subtitle ?? count} scroll={false}>
       {search && <SearchField {...search} />}
       {filters}
-      <List {...list} />
+      <List listRef={listRef} {...list} />
     </Screen>
   );
 }

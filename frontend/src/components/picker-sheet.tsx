@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearch } from '@/src/hooks/use-search';
+import { useTopOnChange } from '@/src/hooks/use-top-on-change';
 import { List } from './list';
 import { Row, type RowProps } from './row';
 import { SearchField } from './search-field';
@@ -59,6 +60,7 @@ function Picker<Item>({
     [describe],
   );
   const found = useSearch(items, query, searchText ?? rowText);
+  const listRef = useTopOnChange<Item>(query);
   return (
     <>
       <SearchField
@@ -69,6 +71,7 @@ function Picker<Item>({
       />
       {header}
       <List
+        listRef={listRef}
         items={found}
         keyOf={keyOf}
         renderItem={(item) => (

@@ -14,8 +14,8 @@ export function useInDetailPane(): boolean {
 interface SplitViewProps {
   list: ReactNode;
   detail: ReactNode;
-  /** Shown in the right-hand pane while nothing is selected. */
-  placeholder: string;
+  /** Shown in the right-hand pane while nothing is selected, if anything could be. */
+  placeholder: string | false;
 }
 
 export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
@@ -26,7 +26,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactE
       {wide && (
         <Box style={[styles.fill, !detail && styles.vacant]}>
           <InDetailPane value>
-            {detail || <EmptyState icon="reader-outline" title={placeholder} />}
+            {detail || (placeholder && <EmptyState icon="reader-outline" title={placeholder} />)}
           </InDetailPane>
         </Box>
       )}

@@ -12,6 +12,7 @@ import { useMe } from '@/src/data/use-me';
 import { useAll, useReady, useRecord } from '@/src/data/use-records';
 import { useIsDestination } from '@/src/features/shell/use-is-destination';
 import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useSelection } from '@/src/hooks/use-selection';
 import { useSearch } from '@/src/hooks/use-search';
 import { assetSearchText, inCodeOrder } from './asset-listing';
 import { AssetScreen } from './detail/asset-screen';
@@ -31,7 +32,7 @@ export function EquipmentScreen({ parentId: firstLevel }: { parentId?: string })
   const [query, setQuery] = useState('');
   const [view, setView] = useState<(typeof views)[number]>('hierarchy');
   const [levelId, setLevelId] = useState(firstLevel);
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useSelection();
   const level = useRecord('asset', levelId);
   const above = useRecord('asset', level?.parentId);
 
@@ -59,7 +60,7 @@ export function EquipmentScreen({ parentId: firstLevel }: { parentId?: string })
 
   return (
     <SplitView
-      placeholder={t('list.placeholder')}
+      placeholder={all.length > 0 && t('list.placeholder')}
       detail={selectedId && <AssetScreen key={selectedId} id={selectedId} />}
       list={
         <ListScreen
@@ -88,6 +89,7 @@ export function EquipmentScreen({ parentId: firstLevel }: { parentId?: string })
               )}
             </>
           }
+          filteredBy={[view, levelId]}
           items={found}
           keyOf={({ id }) => id}
           extraData={selectedId}

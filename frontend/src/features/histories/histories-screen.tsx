@@ -44,6 +44,7 @@ export function HistoriesScreen({ initialFilter }: { initialFilter: HistoryFilte
       title={t('title')}
       back={false}
       subtitle={t(more ? 'list.shownSoFar' : 'list.shown', { count: items.length })}
+      filteredBy={filter}
       filters={<HistoryFilters filter={filter} onChange={setFilter} />}
       listHeader={!online && <Notice tone="info" icon="cloud-offline" message={t('list.offline')} />}
       items={items}

@@ -1,11 +1,12 @@
 import type { WorkHistory } from '@millwright/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen, type ListScreenProps } from '@/src/components/list-screen';
 import { SplitView } from '@/src/components/split-view';
 import { useEngine } from '@/src/data/use-engine';
 import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useSelection } from '@/src/hooks/use-selection';
 import { HistoryRow } from './history-row';
 import { HistoryScreen } from './history-screen';
 
@@ -18,10 +19,10 @@ export function HistoryBrowser({ remarkOn, onRefresh, ...list }: HistoryBrowserP
   const { t } = useTranslation('histories');
   const engine = useEngine();
   const wide = useIsWide();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useSelection();
   return (
     <SplitView
-      placeholder={t('pickOne')}
+      placeholder={list.items.length > 0 && t('pickOne')}
       detail={selectedId && <HistoryScreen key={selectedId} id={selectedId} />}
       list={
         <ListScreen

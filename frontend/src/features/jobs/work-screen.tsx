@@ -11,6 +11,7 @@ import { SplitView } from '@/src/components/split-view';
 import { useEngine } from '@/src/data/use-engine';
 import { useReady } from '@/src/data/use-records';
 import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useSelection } from '@/src/hooks/use-selection';
 import { JobRow } from './job-row';
 import { ReturnedHistoryRow } from './returned-history-row';
 import { isJob, useMyWork, type MyWork } from './use-my-work';
@@ -31,7 +32,7 @@ export function WorkScreen(): ReactElement {
   const { total, shown } = useMyWork(query, filter);
 
   // Kept once made, so that the pane does not change under the engineer when the list is re-ordered.
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useSelection();
   const first = wide && !selectedId ? shown.find(isJob) : undefined;
   if (first) setSelectedId(first.id);
 
@@ -68,7 +69,7 @@ export function WorkScreen(): ReactElement {
 
   return (
     <SplitView
-      placeholder={t('list.choose')}
+      placeholder={total > 0 && t('list.choose')}
       detail={selectedId && <JobPane key={selectedId} id={selectedId} />}
       list={
         <ListScreen
@@ -85,6 +86,7 @@ export function WorkScreen(): ReactElement {
           total={total}
           search={{ value: query, onChange: setQuery, placeholder: t('list.search') }}
           filters={<WorkFilters filter={filter} onChange={setFilter} />}
+          filteredBy={filter}
           items={shown}
           keyOf={idOf}
           itemType={kindOf}

@@ -58,6 +58,7 @@ export function PlanningScreen({ show }: { show?: string }): ReactElement {
           onChange={(chosen) => router.setParams({ show: chosen })}
         />
       }
+      filteredBy={view}
       items={found}
       keyOf={({ id }) => id}
       extraData={view}
