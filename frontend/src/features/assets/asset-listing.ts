@@ -17,11 +17,15 @@ export function describeAsset(asset: Asset): RowProps {
 }
 
 /** Numbers are padded so that P-2 comes before P-10. */
-const sortKey = (code: string): string => code.toLowerCase().replace(/\d+/g, (run) => run.padStart(12, '0'));
+const sortKey = (text: string): string => text.toLowerCase().replace(/\d+/g, (run) => run.padStart(12, '0'));
 
-export const inCodeOrder = oncePerTable(<T extends { code: string }>(records: readonly T[]): readonly T[] =>
-  records
-    .map((record) => ({ record, key: sortKey(record.code) }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ record }) => record),
-);
+const inOrderOf = <Field extends string>(field: Field) =>
+  oncePerTable(<T extends Record<Field, string>>(records: readonly T[]): readonly T[] =>
+    records
+      .map((record) => ({ record, key: sortKey(record[field]) }))
+      .sort((a, b) => compareText(a.key, b.key))
+      .map(({ record }) => record),
+  );
+
+export const inCodeOrder = inOrderOf('code');
+export const inNameOrder = inOrderOf('name');

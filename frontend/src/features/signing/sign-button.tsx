@@ -11,6 +11,7 @@ import { spacing } from '@/src/theme/tokens';
 import { FailureNotice } from './failure-notice';
 import { useSignatory } from './use-signatory';
 import { useSigner } from './use-signer';
+import { useSigningState } from './use-signing-state';
 
 interface SignButtonProps {
   label: string;
@@ -37,6 +38,7 @@ export function SignButton({
   const { subtitle } = useSignatory();
   const { sign, failure } = useSigner();
   const { run, busy, error } = useSingleRun();
+  const icon = useSigningState()?.status === 'pin' ? 'keypad' : 'finger-print';
   const compact = useIsCompact();
   const lastSigningBegan = useRef(0);
 
@@ -54,7 +56,7 @@ export function SignButton({
     <Box style={compact ? styles.tight : styles.column}>
       {failure ? <FailureNotice failure={failure} /> : null}
       {error ? <Notice tone="error" message={error} /> : null}
-      <Button {...button} icon="finger-print" busy={busy} onPress={() => run(signAndCommit)} />
+      <Button {...button} icon={icon} busy={busy} onPress={() => run(signAndCommit)} />
       <Box style={styles.captions}>
         <Text variant="caption" numberOfLines={1} style={styles.caption}>
           {subtitle}

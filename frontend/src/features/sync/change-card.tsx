@@ -30,6 +30,8 @@ export function ChangeCard({ change, onFix, onDiscard }: ChangeCardProps): React
   const format = useFormat();
   const { delivery, lastError, attempts } = change;
   const refused = delivery === 'refused';
+  // The screen's own notice says so once, and it is no fault of this change.
+  const lacksSignal = lastError?.code === 'unreachable';
   const title = describeChange(change, engine.records, format);
   const place = describePlace(change, engine.records);
   const completion = completionIn(change);
@@ -75,7 +77,7 @@ export function ChangeCard({ change, onFix, onDiscard }: ChangeCardProps): React
           {t('heldBehind', { change: describeChange(awaited, engine.records, format) })}
         </Text>
       )}
-      {lastError && !awaited && (
+      {lastError && !awaited && !lacksSignal && (
         <Text variant={refused ? 'body' : 'caption'} tone={refused ? 'red' : undefined}>
           {describeProblem(lastError)}
         </Text>

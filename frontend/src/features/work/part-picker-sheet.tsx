@@ -1,15 +1,15 @@
-import { compareText, type Part, type RecordReader, totalAvailable } from '@millwright/domain';
+import { type Part, type RecordReader, totalAvailable } from '@millwright/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/icon-button';
 import { Notice } from '@/src/components/notice';
 import { PickerSheet } from '@/src/components/picker-sheet';
-import { oncePerTable } from '@/src/hooks/once-per-table';
 import { useEngine } from '@/src/data/use-engine';
 import { useEngineState } from '@/src/data/use-engine-state';
 import { useFormat } from '@/src/data/use-format';
 import { useAll, useReady } from '@/src/data/use-records';
 import { useTagLookup } from '@/src/data/use-tag-lookup';
+import { inNameOrder } from '@/src/features/assets/asset-listing';
 import type { Scan, Verdict } from '@/src/features/scanner/scan';
 import { ScannerSheet } from '@/src/features/scanner/scanner-sheet';
 
@@ -22,9 +22,6 @@ interface PartPickerSheetProps {
   view?: (records: RecordReader) => RecordReader;
 }
 
-const inNameOrder = oncePerTable((parts: readonly Part[]) =>
-  [...parts].sort((a, b) => compareText(a.name, b.name)),
-);
 const idOf = (part: Part): string => part.id;
 const wordsOf = (part: Part): string => `${part.name} ${part.code}`;
 

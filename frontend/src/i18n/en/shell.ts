@@ -19,7 +19,7 @@ export const shell = {
     histories: { title: 'Histories', short: 'Histories', about: 'Look back at completed work' },
     assets: { title: 'Assets', short: 'Assets', about: 'Find equipment and its warnings' },
     requests: { title: 'My requests', short: 'Requests', about: 'What became of your reports' },
-    transactions: { title: 'Transactions', short: 'Stock', about: 'Issue and receipt spares' },
+    transactions: { title: 'Transactions', short: 'Stock', about: 'Issue and receive spares' },
     parts: { title: 'Part lookup', short: 'Parts', about: 'What is on hand, and where' },
     sync: { title: 'Sync status', short: 'Sync status', about: 'Unsent changes and their errors' },
     more: { title: 'More', short: 'More', about: 'Your account and every module' },

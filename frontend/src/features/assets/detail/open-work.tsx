@@ -54,16 +54,15 @@ export function OpenWork({ assetId, assetIds, familyIds }: OpenWorkProps): React
         .sort(byPriorityThenAge),
     [assetIds, maintains],
   );
+  const parent = useRecord('asset', assetIds[0] === assetId ? undefined : assetIds[0]);
   const total = jobs.length + requests.length;
   if (total === 0 && !maintains) return null;
 
   const shownJobs = jobs.slice(0, jobsAtFirst + extra);
   const shownRequests = requests.slice(0, requestsAtFirst + extra);
   const hidden = total - shownJobs.length - shownRequests.length;
-  const nothing =
-    onComponents > 0 && assetIds[0] === assetId
-      ? t('open.onComponents', { count: onComponents })
-      : t('open.none');
+  const nothingHere = onComponents > 0 ? t('open.onComponents', { count: onComponents }) : t('open.none');
+  const nothing = parent ? t('open.noneOnParent', { parent: assetLabel(parent) }) : nothingHere;
 
   return (
     <Section
