@@ -38,7 +38,7 @@ export function WorkScreen(): ReactElement {
 
   const open = useCallback(
     ({ id }: WorkOrder) => (wide ? setSelectedId(id) : router.navigate(`/job/${id}`)),
-    [wide],
+    [wide, setSelectedId],
   );
 
   function clearFilters(): void {

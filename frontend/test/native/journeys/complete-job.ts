@@ -72,9 +72,10 @@ describe('completing a job', () => {
     await press('Complete');
     await showBarcode('TAG-PUMP');
 
-    getEnrolledLevelAsync.mockResolvedValueOnce(SecurityLevel.NONE);
+    getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
     await press('Sign and complete');
     await sees(/no screen lock, so it cannot sign/);
+    getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
     for (const [error, words] of [
       ['lockout', /Too many tries/],
       ['timeout', /timed out/],
