@@ -33,6 +33,7 @@ export class Disk {
     private readonly ports: Ports,
     private readonly view: View,
     private readonly waiting: Queue,
+    private readonly readWholeCopy: () => Promise<void>,
   ) {
     this.copy = new CopyStore(ports.storage);
     this.queue = new QueueStore(ports.storage);
@@ -116,6 +117,8 @@ export class Disk {
   }
 
   private async evictCopy(): Promise<void> {
+    // A table that left the disk unread would pass for empty, and no pull would bring it back.
+    await this.readWholeCopy();
     this.evicted = true;
     await this.copy.keepOnly(identity);
   }

@@ -42,7 +42,7 @@ export class Replica {
   private saveTrouble?: StorageTrouble;
 
   constructor(private readonly ports: Ports) {
-    this.disk = new Disk(ports, this.view, this.queue);
+    this.disk = new Disk(ports, this.view, this.queue, () => this.loadRest());
   }
 
   get storageTrouble(): StorageTrouble | undefined {

@@ -1,5 +1,6 @@
 import { dayMs, type Intent } from '@millwright/domain';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { StorageError } from '@/src/device/storage-types';
 import { nudgeWaitMs } from '@/src/sync/courier';
 import {
   change,
@@ -287,6 +288,15 @@ describe('storage', () => {
     expect(await engine.check(usePart('issue', '9999') as Intent)).toMatchObject({
       code: 'insufficient_stock',
     });
+  });
+
+  test('when full straight after a start, reads the big tables before it gives them up', async () => {
+    const { engine } = await erin.launch();
+    await engine.withRoom(async () => {
+      if (!engine.status.storageTrouble) throw new StorageError('full', 'No room');
+    });
+    await engine.syncNow();
+    assertDeviceEqualsServer(erin, await server.stored());
   });
 
   test('when full, gives up the copy for the queue, and then refuses rather than pretend', async () => {
