@@ -16,3 +16,10 @@ export const later = (a: Instant, b: Instant): Instant => (a >= b ? a : b);
 
 /** Plain code-unit order, which is the same on every device and in both databases. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Works out each item's key once, and not at every comparison. */
+export const sortedByText = <T>(items: readonly T[], keyOf: (item: T) => string): T[] =>
+  items
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ item }) => item);

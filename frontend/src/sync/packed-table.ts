@@ -1,4 +1,4 @@
-import { type Entity, type Lookup, lookupKey, type RecordOf } from '@millwright/domain';
+import { type Entity, type Lookup, lookupKey, type RecordOf, sortedByText } from '@millwright/domain';
 import { decode, encode } from './stored-values';
 
 type Row = RecordOf<Entity>;
@@ -23,12 +23,8 @@ function keyOf(entity: Entity, row: Row): string {
   return by === 'id' ? row.id : (lookupKey(by, entity, row) ?? '');
 }
 
-export function inPackingOrder(entity: Entity, rows: readonly Row[]): Row[] {
-  return rows
-    .map((row) => ({ row, key: keyOf(entity, row) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ row }) => row);
-}
+export const inPackingOrder = (entity: Entity, rows: readonly Row[]): Row[] =>
+  sortedByText(rows, (row) => keyOf(entity, row));
 
 /** A line of JSON for each block of rows. Their first keys come last, so that a value cut short cannot be read. */
 export function pack(entity: Entity, rows: readonly Row[]): string {

@@ -1,4 +1,4 @@
-import { type Asset, assetLabel, compareText } from '@millwright/domain';
+import { type Asset, assetLabel, sortedByText } from '@millwright/domain';
 import type { RowProps } from '@/src/components/row';
 import { oncePerTable } from '@/src/hooks/once-per-table';
 import { assetPill } from './asset-status';
@@ -21,10 +21,7 @@ const sortKey = (text: string): string => text.toLowerCase().replace(/\d+/g, (ru
 
 const inOrderOf = <Field extends string>(field: Field) =>
   oncePerTable(<T extends Record<Field, string>>(records: readonly T[]): readonly T[] =>
-    records
-      .map((record) => ({ record, key: sortKey(record[field]) }))
-      .sort((a, b) => compareText(a.key, b.key))
-      .map(({ record }) => record),
+    sortedByText(records, (record) => sortKey(record[field])),
   );
 
 export const inCodeOrder = inOrderOf('code');
